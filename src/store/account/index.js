@@ -1,0 +1,3 @@
+// The account part of the store.
+
+export const reducers = {};

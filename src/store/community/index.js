@@ -1,0 +1,3 @@
+// The community part of the store.
+
+export const reducers = {};

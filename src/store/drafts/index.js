@@ -1,0 +1,3 @@
+// The drafts part of the store.
+
+export const reducers = {};

@@ -1,0 +1,3 @@
+// The editor part of the store.
+
+export const reducers = {};

@@ -1,0 +1,3 @@
+// The tools part of the store.
+
+export const reducers = {};

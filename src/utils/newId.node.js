@@ -1,0 +1,2 @@
+// A random UUID, for replay.
+export { randomUUID as newId } from 'node:crypto';
