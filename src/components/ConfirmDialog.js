@@ -1,0 +1,55 @@
+// Asks a question that needs an answer before anything else happens.
+import { ScrollView, StyleSheet, Text } from 'react-native';
+import { Dialog } from 'react-native-paper';
+import { radii, sizes, spacing, text } from '../constants/theme';
+import { Overlay } from './Overlay';
+import { PillButton } from './PillButton';
+
+/** `children` go below the message, for a field or further choices. */
+export function ConfirmDialog({
+  visible,
+  title,
+  message,
+  confirmLabel = 'OK',
+  cancelLabel = 'Cancel',
+  destructive = false,
+  loading = false,
+  onConfirm,
+  onCancel,
+  children,
+}) {
+  if (!visible) return null;
+  return (
+    <Overlay role="alertdialog" label={title} onClose={onCancel}>
+      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+        <Dialog.Title style={text.heading}>{title}</Dialog.Title>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {message ? <Text style={text.body}>{message}</Text> : null}
+          {children}
+        </ScrollView>
+        <Dialog.Actions style={styles.actions}>
+          <PillButton variant="text" label={cancelLabel} onPress={onCancel} />
+          <PillButton
+            variant={destructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            loading={loading}
+            compact={false}
+            onPress={onConfirm}
+          />
+        </Dialog.Actions>
+      </Dialog>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    alignSelf: 'center',
+    width: '88%',
+    maxWidth: sizes.dialog,
+    maxHeight: '90%',
+    borderRadius: radii.lg,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
+  actions: { flexWrap: 'wrap', rowGap: spacing.sm },
+});

@@ -1,0 +1,55 @@
+// Lifts a sheet or a dialog above the app for as long as its screen is the one in front.
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { useCallback, useContext, useRef, useSyncExternalStore } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useModalKeys } from '../hooks/useModalKeys';
+
+function useIsInFront(navigation) {
+  const subscribe = useCallback(
+    (onChange) => {
+      const stops = ['focus', 'blur'].map((event) => navigation?.addListener(event, onChange));
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
+
+function ModalLayer({ role, label, onClose, children }) {
+  const layerRef = useRef(null);
+  useModalKeys(layerRef, onClose);
+  return (
+    <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+      <View
+        ref={layerRef}
+        role={role}
+        aria-modal
+        aria-label={label}
+        onAccessibilityEscape={onClose}
+        style={styles.layer}
+      >
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+// A portal and not React Native's Modal: iOS presents only one Modal at a time, and a Modal would
+// cover toasts and sit outside the gesture root.
+export function Overlay(layerProps) {
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  if (!useIsInFront(navigation)) return null;
+  return (
+    <Portal>
+      <NavigationContext.Provider value={navigation}>
+        <NavigationRouteContext.Provider value={route}>
+          <ModalLayer {...layerProps} />
+        </NavigationRouteContext.Provider>
+      </NavigationContext.Provider>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({ layer: { flex: 1, overflow: 'hidden', outlineWidth: 0 } });
