@@ -1,0 +1,83 @@
+// One draft's folder: the names of its files, and reading its saves and leases.
+import { listFiles, readTextFile } from '../files';
+import { parseJson } from '../parseJson';
+import { FORMAT, isContents, isId, isManifest, tileIdsOf } from './format';
+import { isRunAlive } from './runs';
+
+// A part is an immutable file with an id. Each kind has its own subfolder; tiles are raw or png.
+export const PART_KINDS = ['raw', 'png', 'contents', 'thumbnail'];
+
+export const scopeFolder = (scope) => `drafts/${scope}`;
+
+export function draftFolder(scope, id) {
+  if (!isId(id)) throw new Error('That is not the id of a draft.');
+  return `${scopeFolder(scope)}/${id}`;
+}
+
+export const manifestPath = (folder, version) => `${folder}/manifest.${version}`;
+export const partPath = (folder, kind, id) => `${folder}/${kind}/${id}.${kind}`;
+
+export const listParts = async (folder, kind) =>
+  (await listFiles(`${folder}/${kind}`))
+    .filter((name) => name.endsWith(`.${kind}`))
+    .map((name) => name.slice(0, -kind.length - 1));
+
+// A lease is an empty file. Its name holds on to every part that its session makes, and to the
+// contents that the session opened, with their tiles.
+export const leasePath = (folder, { run, sessionId, contentsId }) =>
+  `${folder}/lease.${run}.${sessionId}.${contentsId ?? 'none'}`;
+
+// One listing shows manifests and leases as they were at one moment.
+export async function survey(folder) {
+  const versions = [];
+  const liveLeases = [];
+  const deadLeases = [];
+  for (const name of await listFiles(folder)) {
+    const [kind, run, sessionId, contentsId] = name.split('.');
+    if (/^manifest\.[1-9]\d{0,14}$/.test(name)) versions.push(Number(run));
+    if (kind !== 'lease') continue;
+    (isRunAlive(run) ? liveLeases : deadLeases).push({
+      path: `${folder}/${name}`,
+      sessionId,
+      contentsId: contentsId === 'none' ? null : contentsId,
+    });
+  }
+  return { versions: versions.sort((a, b) => b - a), liveLeases, deadLeases };
+}
+
+// A survey with the whole manifests, newest first. `stamp` changes with any commit or deletion.
+export async function readFolder(folder) {
+  const found = await survey(folder);
+  const texts = await Promise.all(
+    found.versions.map((version) => readTextFile(manifestPath(folder, version))),
+  );
+  if (texts.includes(null) && String((await survey(folder)).versions) !== String(found.versions)) {
+    return readFolder(folder);
+  }
+  const parsed = texts.map(parseJson);
+  return {
+    ...found,
+    manifests: parsed
+      .map((manifest, index) => ({ ...manifest, version: found.versions[index] }))
+      .filter(isManifest),
+    isNewer: parsed.some((manifest) => manifest?.format > FORMAT),
+    stamp: texts.length ? stampOf(found.versions[0], texts[0]) : null,
+  };
+}
+
+export const stampOf = (version, manifestText) => `${version} ${manifestText}`;
+
+// Null when missing or damaged.
+export async function readContents(folder, contentsId) {
+  const contents = parseJson(await readTextFile(partPath(folder, 'contents', contentsId)));
+  return isContents(contents) ? contents : null;
+}
+
+// The newest save whose contents are whole as well as its manifest, or null.
+export async function readWholeSave(folder, manifests) {
+  for (const manifest of manifests) {
+    const contents = await readContents(folder, manifest.contentsId);
+    if (contents) return { manifest, contents, tileIds: tileIdsOf(contents) };
+  }
+  return null;
+}

@@ -1,0 +1,81 @@
+// The stored drafts of one scope (a guest or an account): list, open, copy, move and delete.
+import { newId } from '../../utils/newId';
+import { imageUri, listFiles, removeFiles } from '../files';
+import { draftFolder, manifestPath, partPath, readFolder, scopeFolder, survey } from './folder';
+import { isId, PROBLEM_MESSAGES } from './format';
+import { openDraft } from './session';
+import { tidyFolder } from './sweep';
+
+export { openDraft };
+
+const unreadable = (id, problem) => ({ id, damaged: true, problem: PROBLEM_MESSAGES[problem] });
+
+// Null when the draft is not stored. Otherwise `{ id, damaged: false, version, updatedAt, title,
+// challenge, width, height, thumbnailId }`, or `{ id, damaged: true, problem }` with a message.
+export async function readSummary(scope, id) {
+  try {
+    const { versions, manifests, isNewer } = await readFolder(draftFolder(scope, id));
+    if (!versions.length) return null;
+    if (isNewer || !manifests.length) return unreadable(id, isNewer ? 'newer' : 'damaged');
+    const { version, updatedAt, title, challenge, width, height, thumbnailId } = manifests[0];
+    return { id, damaged: false, version, updatedAt, title, challenge, width, height, thumbnailId };
+  } catch {
+    return unreadable(id, 'damaged');
+  }
+}
+
+const listIds = async (scope) => (await listFiles(scopeFolder(scope))).filter(isId);
+
+// Summaries, the last changed first. Reads no tile map.
+export async function listDrafts(scope) {
+  const summaries = await Promise.all((await listIds(scope)).map((id) => readSummary(scope, id)));
+  const timeOf = ({ updatedAt }) => Date.parse(updatedAt) || 0;
+  return summaries.filter(Boolean).sort((a, b) => timeOf(b) - timeOf(a));
+}
+
+// Resolves to an address for <Image>, or null.
+export const thumbnailUri = async (scope, { id, thumbnailId }) =>
+  thumbnailId ? imageUri(partPath(draftFolder(scope, id), 'thumbnail', thumbnailId)) : null;
+
+// Whether any session, in any tab, has the draft open.
+export const isDraftOpen = async (scope, id) =>
+  (await survey(draftFolder(scope, id))).liveLeases.length > 0;
+
+// The draft is gone with its manifests, the newest last. Its parts go when nobody has it open.
+export async function deleteDraft(scope, id) {
+  const folder = draftFolder(scope, id);
+  const { versions } = await survey(folder);
+  await removeFiles(versions.reverse().map((version) => manifestPath(folder, version)));
+  await tidyFolder(folder);
+}
+
+// Resolves to the id of the copy, which is a new one if `toId` is taken.
+export async function copyDraft(scope, id, { toScope = scope, toId = newId() } = {}) {
+  const source = await openDraft(scope, id);
+  try {
+    if (!source.record) throw new Error('This draft no longer exists.');
+    const isTaken = (await readSummary(toScope, toId)) || (await isDraftOpen(toScope, toId));
+    const copyId = isTaken ? newId() : toId;
+    await source.copyAs(toScope, copyId);
+    return copyId;
+  } finally {
+    await source.close();
+  }
+}
+
+// Resolves to the draft's id in its new scope. A kill leaves the draft in one scope or in both.
+export async function moveDraft(scope, id, toScope) {
+  const before = await readSummary(scope, id);
+  const isSameSave = (other) =>
+    other?.version === before?.version && other?.updatedAt === before?.updatedAt;
+  const wasCopied = before && !before.damaged && isSameSave(await readSummary(toScope, id));
+  const movedId = wasCopied ? id : await copyDraft(scope, id, { toScope, toId: id });
+  // A save that another tab made during the copy stays where it is.
+  if (isSameSave(await readSummary(scope, id))) await deleteDraft(scope, id);
+  return movedId;
+}
+
+// Removes what killed runs left behind: undo spill, half-made copies and half-deleted drafts.
+export async function tidyDrafts(scope) {
+  for (const id of await listIds(scope)) await tidyFolder(draftFolder(scope, id));
+}

@@ -1,0 +1,78 @@
+// Files in the phone's document folder, by '/'-separated path. No file is ever seen half-written.
+import { Directory, File, Paths } from 'expo-file-system';
+
+import { fromDiskName, toDiskNames } from './fileNames';
+
+// Writes are synchronous, so one staging file serves them all and a kill leaves at most one.
+const STAGING_NAME = 'unfinished-write';
+
+const fileAt = (path) => new File(Paths.document, ...toDiskNames(path));
+const folderAt = (path) => new Directory(Paths.document, ...toDiskNames(path));
+
+async function readIfPresent(path, read) {
+  const file = fileAt(path);
+  try {
+    return file.exists ? await read(file) : null;
+  } catch (error) {
+    // Reads run on another thread, so the file may have been removed meanwhile.
+    if (file.exists) throw error;
+    return null;
+  }
+}
+
+function stageAndMove(target, content) {
+  const staged = new File(Paths.document, STAGING_NAME);
+  try {
+    staged.write(content);
+    // Android writes bytes with one channel call, which stops short without an error when full.
+    if (typeof content !== 'string' && staged.size !== content.length) {
+      throw new Error('No space left on device');
+    }
+    target.parentDirectory.create({ intermediates: true, idempotent: true });
+    staged.moveSync(target, { overwrite: true });
+  } catch (error) {
+    if (staged.exists) staged.delete();
+    throw error;
+  }
+}
+
+// Both reads resolve to null for a missing file.
+export const readFile = (path) => readIfPresent(path, (file) => file.bytes());
+export const readTextFile = (path) => readIfPresent(path, (file) => file.text());
+
+// Takes bytes or text. A kill while replacing can leave no file: use documents for what must last.
+export async function writeFile(path, content) {
+  stageAndMove(fileAt(path), content);
+}
+
+// Resolves to false, and changes nothing, when the name is taken.
+export async function writeNewFile(path, content) {
+  const target = fileAt(path);
+  if (target.exists) return false;
+  stageAndMove(target, content);
+  return true;
+}
+
+// The names of the files and folders directly inside a folder; none for a missing one.
+export async function listFiles(path) {
+  const folder = folderAt(path);
+  return folder.exists ? folder.list().map((entry) => fromDiskName(entry.name)) : [];
+}
+
+// Removes the files in the order given, passing over missing ones.
+export async function removeFiles(paths) {
+  for (const file of paths.map(fileAt)) {
+    if (file.exists) file.delete();
+  }
+}
+
+export async function removeFolder(path) {
+  const folder = folderAt(path);
+  if (folder.exists) folder.delete();
+}
+
+// An address that <Image> can show, or null for a missing file.
+export async function imageUri(path) {
+  const file = fileAt(path);
+  return file.exists ? file.uri : null;
+}
