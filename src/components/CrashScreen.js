@@ -10,10 +10,6 @@ export class CrashScreen extends Component {
     return { error };
   }
 
-  componentDidCatch() {
-    this.props.onCrash?.();
-  }
-
   render() {
     const { error } = this.state;
     if (!error) return this.props.children;

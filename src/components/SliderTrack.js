@@ -3,6 +3,7 @@ import Slider from '@react-native-community/slider';
 import { StyleSheet } from 'react-native';
 import { colours, sizes } from '../constants/theme';
 
+/** `bare` shows only the thumb, for a track that the caller draws behind it. */
 export function SliderTrack({
   label,
   valueText,
@@ -11,6 +12,7 @@ export function SliderTrack({
   max,
   step,
   disabled,
+  bare = false,
   onChange,
   onCommit,
 }) {
@@ -26,9 +28,9 @@ export function SliderTrack({
       disabled={disabled}
       onValueChange={onChange}
       onSlidingComplete={onCommit}
-      minimumTrackTintColor={colours.accent}
-      maximumTrackTintColor={colours.disabled}
-      thumbTintColor={colours.accent}
+      minimumTrackTintColor={bare ? 'transparent' : colours.accent}
+      maximumTrackTintColor={bare ? 'transparent' : colours.disabled}
+      thumbTintColor={bare ? colours.white : colours.accent}
       style={styles.track}
     />
   );

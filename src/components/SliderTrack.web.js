@@ -10,10 +10,12 @@ export function SliderTrack({
   max,
   step,
   disabled,
+  bare = false,
   onChange,
   onCommit,
 }) {
   const inputRef = useRef(null);
+  const tint = disabled ? colours.disabled : colours.accent;
 
   // React's onChange is the DOM's "input". The DOM's "change" marks the end of a drag.
   useEffect(() => {
@@ -37,8 +39,9 @@ export function SliderTrack({
       onChange={(event) => onChange(event.target.valueAsNumber)}
       style={{
         height: sizes.touch,
-        color: disabled ? colours.disabled : colours.accent,
-        '--rest': colours.rule,
+        '--thumb': bare ? colours.white : tint,
+        '--track': bare ? 'transparent' : tint,
+        '--rest': bare ? 'transparent' : colours.rule,
         '--filled': `${(100 * (value - min)) / (max - min)}%`,
       }}
     />

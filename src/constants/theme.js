@@ -49,6 +49,7 @@ export const sizes = {
   roundButton: 50,
   fab: 60,
   avatar: 32,
+  logo: 96,
   header: 56,
   tabBar: 56,
   sidePanel: 380,

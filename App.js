@@ -1,0 +1,36 @@
+// The root of the app: its providers, and the wait for fonts and stored state.
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { CrashScreen } from './src/components/CrashScreen';
+import { LaunchGate } from './src/components/LaunchGate';
+import { ThemedPaper } from './src/components/ThemedPaper';
+import { ToastHost } from './src/components/ToastHost';
+import { AppNavigator } from './src/navigation/AppNavigator';
+import { createStore } from './src/store';
+
+export default function App({ makeStore = createStore }) {
+  const [store] = useState(makeStore);
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <Provider store={store}>
+          <StatusBar style="dark" />
+          <ThemedPaper>
+            <CrashScreen>
+              <LaunchGate>
+                <AppNavigator />
+              </LaunchGate>
+            </CrashScreen>
+          </ThemedPaper>
+          <ToastHost />
+        </Provider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

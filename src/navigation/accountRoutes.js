@@ -1,0 +1,2 @@
+// The routes for signing in and for the account.
+export const accountRoutes = [];

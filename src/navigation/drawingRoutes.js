@@ -1,0 +1,2 @@
+// The routes for drawing.
+export const drawingRoutes = [];

@@ -1,0 +1,15 @@
+// Puts stand-ins where a phone has native code. The libraries' own JavaScript still runs.
+require('react-native-gesture-handler/jestSetup');
+
+jest.mock('@shopify/react-native-skia', () => require('../phone/skia'));
+// The package's exports hide this file, hence the path.
+jest.mock('../../../node_modules/expo-file-system/src/ExpoFileSystem', () =>
+  require('../phone/fileSystem'),
+);
+jest.mock('expo-secure-store/build/ExpoSecureStore', () => require('../phone/secureStore'));
+jest.mock('expo-crypto/build/ExpoCrypto', () => require('../phone/crypto'));
+jest.mock('@react-native-community/netinfo', () => require('../phone/network'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock.tsx').default,
+);
