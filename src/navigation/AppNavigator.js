@@ -10,6 +10,7 @@ import { renderHeader } from './AppHeader';
 import { routes } from './routes';
 import { Tabs } from './Tabs';
 import { useBrowserBack } from './useBrowserBack';
+import { useSignInGate } from './useSignInGate';
 
 const Stack = createNativeStackNavigator();
 
@@ -41,9 +42,10 @@ const stackRoutes = routes.filter((route) => !route.tab);
 export function AppNavigator() {
   const navigationRef = useNavigationContainerRef();
   useBrowserBack(navigationRef);
+  const firstRoute = useSignInGate(navigationRef);
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme} documentTitle={documentTitle}>
-      <Stack.Navigator screenOptions={{ header: renderHeader }}>
+      <Stack.Navigator initialRouteName={firstRoute} screenOptions={{ header: renderHeader }}>
         <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
         {stackRoutes.map(({ name, ...screenProps }) => (
           <Stack.Screen key={name} name={name} {...screenProps} />

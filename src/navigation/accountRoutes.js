@@ -1,2 +1,6 @@
 // The routes for signing in and for the account.
-export const accountRoutes = [];
+import { SignInScreen } from '../screens/SignInScreen';
+
+export const accountRoutes = [
+  { name: 'SignIn', component: SignInScreen, options: { headerShown: false } },
+];

@@ -1,3 +1,6 @@
 // The account part of the store.
+import account from './slice';
 
-export const reducers = {};
+export const reducers = { account };
+
+export { restoreSession as start } from './session';
