@@ -12,24 +12,30 @@ import { ToastHost } from './src/components/ToastHost';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { createStore } from './src/store';
 
-export default function App({ makeStore = createStore }) {
-  const [store] = useState(makeStore);
+export function AppProviders({ store, children }) {
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <Provider store={store}>
-          <StatusBar style="dark" />
-          <ThemedPaper>
-            <CrashScreen>
-              <LaunchGate>
-                <AppNavigator />
-              </LaunchGate>
-            </CrashScreen>
-          </ThemedPaper>
+          <ThemedPaper>{children}</ThemedPaper>
           <ToastHost />
         </Provider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+export default function App({ store: givenStore }) {
+  const [store] = useState(() => givenStore ?? createStore());
+  return (
+    <AppProviders store={store}>
+      <StatusBar style="dark" />
+      <CrashScreen>
+        <LaunchGate>
+          <AppNavigator />
+        </LaunchGate>
+      </CrashScreen>
+    </AppProviders>
   );
 }
 

@@ -33,6 +33,7 @@ function phoneProject(displayName, { watchPlugins: _watchPlugins, ...preset }) {
       ...preset.transformIgnorePatterns.slice(1),
     ],
     setupFiles: [support('loadCanvasKit.js'), ...preset.setupFiles, support('setUpPhone.js')],
+    setupFilesAfterEnv: [support('setUpTestingLibrary.js')],
     // A global is slow to reach from Jest's sandbox, which the painting loops would feel.
     sandboxInjectedGlobals: ['Math'],
   };
@@ -57,6 +58,9 @@ module.exports = {
     phoneProject('android', getAndroidPreset()),
     nodeProject('backend', ['backend', 'rules']),
     nodeProject('replay', ['tests/replay', 'scripts', 'bench']),
-    nodeProject('browser', ['tests/browser'], { globalSetup: support('buildForBrowser.js') }),
+    nodeProject('browser', ['tests/browser'], {
+      globalSetup: support('buildForBrowser.js'),
+      setupFilesAfterEnv: [support('setUpBrowser.js')],
+    }),
   ],
 };

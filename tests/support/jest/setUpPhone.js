@@ -2,12 +2,15 @@
 require('react-native-gesture-handler/jestSetup');
 
 jest.mock('@shopify/react-native-skia', () => require('../phone/skia'));
-// The package's exports hide this file, hence the path.
+// A path reaches a file that its package does not export.
 jest.mock('../../../node_modules/expo-file-system/src/ExpoFileSystem', () =>
   require('../phone/fileSystem'),
 );
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => require('../phone/secureStore'));
 jest.mock('expo-crypto/build/ExpoCrypto', () => require('../phone/crypto'));
+jest.mock('../../../node_modules/expo-constants/build/ExponentConstants', () =>
+  require('../phone/constants'),
+);
 jest.mock('@react-native-community/netinfo', () => require('../phone/network'));
 jest.mock(
   'react-native-safe-area-context',
