@@ -48,7 +48,7 @@ const BRUSH_SETTINGS = [
     min: 1,
     basic: true,
   }),
-  range('smoothing', 'Smoothing', 15, 'Steadies a shaky hand. The line still reaches both ends.', {
+  range('smoothing', 'Smoothing', 10, 'Steadies a shaky hand. The line still reaches both ends.', {
     basic: true,
   }),
   range('flow', 'Flow', 100, 'How much each dab lays down. Dabs build up towards the opacity.', {
@@ -111,6 +111,12 @@ const BRUSH_SETTINGS = [
   }),
   range('pressureSize', 'Pressure to size', 100, 'How much thinner a light touch draws.'),
   range('pressureFlow', 'Pressure to flow', 0, 'How much fainter a light touch draws.'),
+  range(
+    'pressureCurve',
+    'Pressure firmness',
+    50,
+    'Above 50, the pen must press harder for the same mark.',
+  ),
   range('tiltSize', 'Tilt to size', 0, 'How much wider and paler a leaning pen shades.'),
   range('speed', 'Speed', 0, 'How much a quick finger or mouse counts as a light touch.'),
 ];

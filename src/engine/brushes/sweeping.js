@@ -1,0 +1,54 @@
+// Lays a path out as the fewest straight segments that stay within a fraction of a pixel of it.
+
+const TOLERANCE_PX = 0.08;
+const TOLERANCE_PER_RADIUS = 0.003;
+// An error in a dab's amount counts as this many pixels.
+const AMOUNT_PX = 2;
+const LONGEST_SEGMENT_PX = 32;
+const MOST_SKIPPED_DABS = 32;
+
+/** Whether a segment passes close to every skipped dab, at the right moment and with its radius. */
+function fits(from, to, skipped) {
+  const length = to.distance - from.distance;
+  if (length > LONGEST_SEGMENT_PX) return false;
+  const tolerance = TOLERANCE_PX + TOLERANCE_PER_RADIUS * to.radius;
+  for (let link = skipped; link; link = link.earlier) {
+    const { dab } = link;
+    const t = length > 0 ? (dab.distance - from.distance) / length : 0;
+    const x = from.x + (to.x - from.x) * t - dab.x;
+    const y = from.y + (to.y - from.y) * t - dab.y;
+    const radius = from.radius + (to.radius - from.radius) * t - dab.radius;
+    const amount = (from.amount + (to.amount - from.amount) * t - dab.amount) * AMOUNT_PX;
+    if (x * x + y * y + radius * radius + amount * amount > tolerance * tolerance) return false;
+  }
+  return true;
+}
+
+/**
+ * Calls `painter.sweep(state, from, to)` for each segment. The dabs that the next segment may skip
+ * form a linked list, newest first, so that a shallow copy of the state is a full one.
+ */
+export function createSweeping(painter) {
+  function flush(state) {
+    const { dab } = state.skipped;
+    painter.sweep(state, state.anchor, dab);
+    state.anchor = dab;
+    state.skipped = null;
+  }
+
+  return {
+    start: () => ({ anchor: null, skipped: null }),
+
+    follow(state, dab) {
+      state.anchor ??= dab;
+      const { anchor, skipped } = state;
+      if (skipped && (skipped.count >= MOST_SKIPPED_DABS || !fits(anchor, dab, skipped)))
+        flush(state);
+      state.skipped = { dab, earlier: state.skipped, count: (state.skipped?.count ?? 0) + 1 };
+    },
+
+    finish(state) {
+      if (state.skipped) flush(state);
+    },
+  };
+}

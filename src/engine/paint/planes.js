@@ -1,0 +1,20 @@
+// Scratch arrays with one entry for each pixel of a tile. They are reused, as new memory is slow to touch.
+import { TILE_SIZE } from '../tiles/grid';
+
+export const PLANE_LENGTH = TILE_SIZE * TILE_SIZE;
+const MOST_SPARE_OF_A_TYPE = 32;
+
+const spares = new Map([Uint8Array, Uint16Array, Int32Array].map((Type) => [Type, []]));
+
+export const blankPlane = (Type) => spares.get(Type).pop()?.fill(0) ?? new Type(PLANE_LENGTH);
+
+export function copyOfPlane(plane) {
+  const copy = spares.get(plane.constructor).pop() ?? new plane.constructor(PLANE_LENGTH);
+  copy.set(plane);
+  return copy;
+}
+
+export function releasePlane(plane) {
+  const spare = spares.get(plane.constructor);
+  if (spare.length < MOST_SPARE_OF_A_TYPE) spare.push(plane);
+}

@@ -1,0 +1,106 @@
+// Soft or faint tips, round or elliptical. Each dab adds its density to the ink.
+import { FULL_INK, INK_PER_DENSITY, densityOf } from '../levels';
+import { lerp, smoothstep } from '../maths';
+import { createRecent } from '../recent';
+import { nibOf } from './flatShape';
+import { boxRound, columnAt } from './halfPlanes';
+
+// A profile is indexed by the squared distance from the centre, which is PROFILE_STEPS at the edge.
+export const PROFILE_STEPS = 1024;
+export const PROFILE_PEAK = 4095;
+const SQUARE_ONE = PROFILE_STEPS * 65536;
+const CORE_STEPS = 64;
+// Keeps the product of a profile and a peak within 31 bits.
+const MOST_PEAK_INK = 2 ** 19;
+const ROW_WORK = 16;
+
+const remember = createRecent(128);
+
+/** The density across a dab of that flow (in percent), whose solid core is that share of its radius. */
+export function tipProfile(core, flow) {
+  const coreSteps = Math.floor(core * CORE_STEPS);
+  return remember(coreSteps * 101 + flow, () => {
+    const fade = 1 - coreSteps / CORE_STEPS;
+    const scale = PROFILE_PEAK / densityOf(flow / 100);
+    const profile = new Uint16Array(PROFILE_STEPS + 2);
+    for (let step = 0; step < PROFILE_STEPS; step++) {
+      // The softer the tip, the longer its skirt, so that piled-up dabs still show no edge.
+      const alpha = smoothstep((1 - Math.sqrt(step / PROFILE_STEPS)) / fade) ** (1 + 0.6 * fade);
+      profile[step] = Math.round(scale * densityOf((alpha * flow) / 100));
+    }
+    return profile;
+  });
+}
+
+/** The squared distance is a parabola along a row, so two additions step it from pixel to pixel. */
+function addRun(ink, first, end, profile, peak, square, slope, curvature) {
+  const full = FULL_INK;
+  for (let index = first; index < end; index++) {
+    const sum = ink[index] + ((profile[square >> 16] * peak) >> 12);
+    ink[index] = sum < full ? sum : full;
+    square += slope;
+    slope += curvature;
+  }
+}
+
+/** Returns `addDab(dab, hardness, weight)`, with a hardness from 0 to 1. */
+export function createDabber(surface, flow, nib = { x: 1, y: 0, thickness: 1 }) {
+  const flowInk = densityOf(flow / 100) * INK_PER_DENSITY;
+
+  return (dab, hardness, weight) => {
+    const { x, y, radius } = dab;
+    const thin = Math.max(0.5, radius * nib.thickness);
+    const profile = tipProfile(Math.min(hardness * thin, thin - 0.5) / (thin + 0.5), flow);
+    const peak = Math.min(MOST_PEAK_INK, flowInk * weight) | 0;
+    // The ellipse is xx·dx² + 2·xy·dx·dy + yy·dy² = 1, with half a pixel added for its edge.
+    const wideTerm = 1 / ((radius + 0.5) * (radius + 0.5));
+    const thinTerm = 1 / ((thin + 0.5) * (thin + 0.5));
+    const xx = wideTerm * nib.x * nib.x + thinTerm * nib.y * nib.y;
+    const shear = ((thinTerm - wideTerm) * nib.x * nib.y) / xx;
+    const rowTerm = (wideTerm * thinTerm) / xx;
+    const scale = xx * SQUARE_ONE;
+    const curvature = Math.round(2 * scale) | 0;
+
+    surface.visit(boxRound(dab, dab, 1, 0.5), (tile, left, top, right, bottom) => {
+      let work = 0;
+      for (let row = top; row < bottom; row++) {
+        const down = tile.top + row + 0.5 - y;
+        const least = rowTerm * down * down;
+        if (least >= 1) continue;
+        const middle = x + shear * down;
+        const half = Math.sqrt((1 - least) / xx);
+        const first = columnAt(middle - half, tile, left, right);
+        const end = columnAt(middle + half, tile, left, right);
+        if (first >= end) continue;
+        const across = tile.left + first + 0.5 - middle;
+        const square = (scale * across * across + least * SQUARE_ONE + 0x8000) | 0;
+        const slope = (scale * (2 * across + 1) + 1) | 0;
+        addRun(
+          tile.ink,
+          (row << 8) + first,
+          (row << 8) + end,
+          profile,
+          peak,
+          square,
+          slope,
+          curvature,
+        );
+        tile.dirty.add(row, first, end);
+        work += ROW_WORK + end - first;
+      }
+      surface.work += work;
+    });
+  };
+}
+
+export function createSoftTip(surface, brush) {
+  const nib = brush.tip === 'flat' ? nibOf(brush) : undefined;
+  const hardness = brush.hardness / 100;
+  const addDab = createDabber(surface, brush.flow, nib);
+  // Soft dabs can lie further apart before the gaps between them show, and grain hides them too.
+  const blur = Math.max(1 - hardness, brush.grain / 100);
+  return {
+    stamp: (state, dab, weight) => addDab(dab, hardness, weight * dab.amount * dab.load),
+    closestSpacing: lerp(0.05, 0.15, blur) * (nib ? Math.sqrt(nib.thickness) : 1),
+  };
+}
