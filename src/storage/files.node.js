@@ -13,9 +13,9 @@ export function setRoot(folder) {
 
 const locate = (path) => join(root, ...toDiskNames(path));
 
-function ifPresent(path, use, otherwise) {
+function ifPresent(path, read, otherwise) {
   const location = locate(path);
-  return fs.existsSync(location) ? use(location) : otherwise;
+  return fs.existsSync(location) ? read(location) : otherwise;
 }
 
 // A Buffer's slice() shares memory, unlike the Uint8Array's that callers expect.

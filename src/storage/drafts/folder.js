@@ -1,5 +1,5 @@
 // One draft's folder: the names of its files, and reading its saves and leases.
-import { listFiles, readTextFile } from '../files';
+import { listFiles, readTextFile, removeFiles } from '../files';
 import { parseJson } from '../parseJson';
 import { FORMAT, isContents, isId, isManifest, tileIdsOf } from './format';
 import { isRunAlive } from './runs';
@@ -43,6 +43,12 @@ export async function survey(folder) {
     });
   }
   return { versions: versions.sort((a, b) => b - a), liveLeases, deadLeases };
+}
+
+// The oldest go first, so that a kill never brings an earlier save back.
+export async function removeManifestsBelow(folder, kept) {
+  const older = (await survey(folder)).versions.filter((version) => version < kept).reverse();
+  await removeFiles(older.map((version) => manifestPath(folder, version)));
 }
 
 // A survey with the whole manifests, newest first. `stamp` changes with any commit or deletion.

@@ -8,6 +8,8 @@ export const PROBLEM_MESSAGES = {
   newer: 'This draft was saved by a newer version of the app. Update the app to open it.',
 };
 
+export const MISSING_TILE_MESSAGE = 'Part of this drawing is missing from storage.';
+
 const LAYER_SWITCHES = [
   'visible',
   'locked',

@@ -1,7 +1,14 @@
 // The stored drafts of one scope (a guest or an account): list, open, copy, move and delete.
 import { newId } from '../../utils/newId';
-import { imageUri, listFiles, removeFiles } from '../files';
-import { draftFolder, manifestPath, partPath, readFolder, scopeFolder, survey } from './folder';
+import { imageUri, listFiles } from '../files';
+import {
+  draftFolder,
+  partPath,
+  readFolder,
+  removeManifestsBelow,
+  scopeFolder,
+  survey,
+} from './folder';
 import { isId, PROBLEM_MESSAGES } from './format';
 import { openDraft } from './session';
 import { tidyFolder } from './sweep';
@@ -26,11 +33,14 @@ export async function readSummary(scope, id) {
 
 const listIds = async (scope) => (await listFiles(scopeFolder(scope))).filter(isId);
 
-// Summaries, the last changed first. Reads no tile map.
+const timeOf = ({ updatedAt }) => Date.parse(updatedAt) || 0;
+
+export const newestFirst = (summaries) => summaries.sort((a, b) => timeOf(b) - timeOf(a));
+
+// Reads no tile map.
 export async function listDrafts(scope) {
   const summaries = await Promise.all((await listIds(scope)).map((id) => readSummary(scope, id)));
-  const timeOf = ({ updatedAt }) => Date.parse(updatedAt) || 0;
-  return summaries.filter(Boolean).sort((a, b) => timeOf(b) - timeOf(a));
+  return newestFirst(summaries.filter(Boolean));
 }
 
 // Resolves to an address for <Image>, or null.
@@ -41,11 +51,10 @@ export const thumbnailUri = async (scope, { id, thumbnailId }) =>
 export const isDraftOpen = async (scope, id) =>
   (await survey(draftFolder(scope, id))).liveLeases.length > 0;
 
-// The draft is gone with its manifests, the newest last. Its parts go when nobody has it open.
+// The draft is gone with its manifests. Its parts go when nobody has it open.
 export async function deleteDraft(scope, id) {
   const folder = draftFolder(scope, id);
-  const { versions } = await survey(folder);
-  await removeFiles(versions.reverse().map((version) => manifestPath(folder, version)));
+  await removeManifestsBelow(folder, Infinity);
   await tidyFolder(folder);
 }
 

@@ -1,40 +1,28 @@
-// Keeps track of the parts that one session may load, so that it never has to list them.
-import { readFile, removeFiles, writeFile, writeNewFile } from '../files';
+// The parts of one folder that a session may load, remembered so that it never has to list them.
+import { readFile, removeFiles, writeNewFile } from '../files';
 import { partPath } from './folder';
 
-async function readTileFrom(folder, id, likelyRaw) {
-  // Another session may compress the tile at any moment; the png comes before the raw goes.
-  for (const encoding of likelyRaw ? ['raw', 'png'] : ['png', 'raw', 'png']) {
-    const bytes = await readFile(partPath(folder, encoding, id));
-    if (bytes) return { encoding, bytes };
-  }
-  return null;
-}
+// Another session may compress a tile at any moment. The png comes before the raw goes.
+const PLACES_OF_KIND = { raw: ['raw', 'png'], png: ['png', 'raw', 'png'] };
 
-export function createParts(firstFolder, kindsById = new Map()) {
-  let folder = firstFolder;
+export function createParts(folder, kindsById = new Map()) {
+  const placesOf = (kind) => PLACES_OF_KIND[kind] ?? [kind];
 
-  const pathsOf = (id) =>
-    (kindsById.get(id) === 'raw' ? ['raw', 'png'] : [kindsById.get(id)]).map((kind) =>
-      partPath(folder, kind, id),
-    );
-
+  // `{ encoding, bytes }`, or null.
   async function read(id) {
-    const from = folder;
-    const kind = kindsById.get(id) ?? 'png';
-    if (kind !== 'raw' && kind !== 'png') {
-      const bytes = await readFile(partPath(from, kind, id));
-      return bytes && { encoding: kind, bytes };
+    for (const encoding of placesOf(kindsById.get(id) ?? 'png')) {
+      const bytes = await readFile(partPath(folder, encoding, id));
+      if (bytes) return { encoding, bytes };
     }
-    const tile = await readTileFrom(from, id, kind === 'raw');
-    return tile || from === folder ? tile : read(id);
+    return null;
   }
 
   return {
+    folder,
+    read,
     has: (id) => kindsById.has(id),
     ids: () => [...kindsById.keys()],
     idsOfKind: (kind) => [...kindsById.keys()].filter((id) => kindsById.get(id) === kind),
-    read,
 
     async write(id, kind, content) {
       const previous = kindsById.get(id);
@@ -45,27 +33,19 @@ export function createParts(firstFolder, kindsById = new Map()) {
     },
 
     async remove(ids) {
-      await removeFiles(ids.flatMap(pathsOf));
+      const kindsOf = (id) => (kindsById.get(id) === 'raw' ? ['raw', 'png'] : [kindsById.get(id)]);
+      await removeFiles(ids.flatMap((id) => kindsOf(id).map((kind) => partPath(folder, kind, id))));
       ids.forEach((id) => kindsById.delete(id));
     },
 
-    // Copies every part that still exists to another folder, and resolves to the copies.
+    // Resolves to the parts of the other folder: all of these that still exist.
     async copyTo(target) {
-      const copied = new Map();
+      const copies = createParts(target);
       for (const id of kindsById.keys()) {
         const part = await read(id);
-        if (!part) continue;
-        await writeFile(partPath(target, part.encoding, id), part.bytes);
-        copied.set(id, part.encoding);
+        if (part) await copies.write(id, part.encoding, part.bytes);
       }
-      return copied;
-    },
-
-    // Carries on with the copies that copyTo made.
-    switchTo(target, copied) {
-      folder = target;
-      kindsById.clear();
-      copied.forEach((kind, id) => kindsById.set(id, kind));
+      return copies;
     },
   };
 }

@@ -1,32 +1,36 @@
 // An open draft: reads and writes its tiles, commits saves, and forks when someone else was first.
 import { newId } from '../../utils/newId';
-import { removeFiles, removeFolder, writeNewFile } from '../files';
+import { removeFiles } from '../files';
 import { createTurns } from '../inTurn';
-import { draftFolder, leasePath, manifestPath, readFolder, stampOf, survey } from './folder';
-import { FORMAT, isContents, isManifest, tileIdsOf } from './format';
+import { commitInPlace, commitToCopy } from './committing';
+import {
+  draftFolder,
+  leasePath,
+  readFolder,
+  removeManifestsBelow,
+  stampOf,
+  survey,
+} from './folder';
+import { FORMAT, isContents, isManifest, MISSING_TILE_MESSAGE, tileIdsOf } from './format';
 import { openNewest, takeLease } from './opening';
 import { findNeeded, tidyFolder } from './sweep';
-
-const MISSING_TILE = 'Part of this drawing is missing from storage.';
 
 // The first eight and last four digits of a UUID are all random.
 const newSessionId = () => newId().replace(/-.*(.{4})$/, '$1');
 
-const recordOf = ({ title, challenge, version, updatedAt }, contents) => ({
-  ...contents,
-  title,
-  challenge,
-  version,
-  updatedAt,
-});
+// Clearing up is tried again later, so its failure must not look like a failed save.
+const ignore = () => {};
+
+function recordOf({ manifest: { title, challenge, version, updatedAt }, contents }) {
+  return { ...contents, title, challenge, version, updatedAt };
+}
 
 // Rejects with `error.problem` set to 'damaged' or 'newer' for a draft that cannot be opened.
 export async function openDraft(scope, draftId) {
   const sessionId = newSessionId();
-  let folder = draftFolder(scope, draftId);
-  const opened = await openNewest(folder, sessionId);
-  const { lease, parts } = opened;
-  let { save, stamp, isLeased } = opened;
+  const { lease, ...opened } = await openNewest(draftFolder(scope, draftId), sessionId);
+  let { parts, save, stamp, isLeased } = opened;
+  // It stays stored while the draft is open, in case power fails before the newest is written out.
   let previousSave = null;
   let partCount = 0;
   let isClosed = false;
@@ -36,76 +40,42 @@ export async function openDraft(scope, draftId) {
 
   async function writePart(id, kind, content) {
     if (isClosed) throw new Error('This draft is closed.');
-    if (!isLeased) await takeLease(folder, lease);
+    if (!isLeased) await takeLease(parts.folder, lease);
     isLeased = true;
     await parts.write(id, kind, content);
-    return id;
   }
 
-  async function removeUnneeded(liveIds) {
-    const known = [save, previousSave].filter(Boolean);
-    const knownContents = new Map(known.map((one) => [one.manifest.contentsId, one.tileIds]));
-    const isNeeded = await findNeeded(folder, { sessionId, knownContents });
-    await parts.remove(parts.ids().filter((id) => !liveIds.has(id) && !isNeeded(id)));
+  async function removeUnneeded(held, liveIds = new Set()) {
+    const knownSaves = [save, previousSave];
+    const isNeeded = await findNeeded(held.folder, { sessionId, knownSaves });
+    await held.remove(held.ids().filter((id) => !liveIds.has(id) && !isNeeded(id)));
   }
 
-  // The save before the newest stays while the draft is open, in case power fails before the
-  // system has written the newest out.
-  const removeManifestsBelow = async (versions, kept) =>
-    removeFiles(versions.filter((old) => old < kept).map((old) => manifestPath(folder, old)));
-
-  // Resolves to the new version, or to null when this folder is no longer ours to save in.
-  async function commitInPlace(manifestText) {
-    const before = await readFolder(folder);
-    const stillLeased = before.liveLeases.some((held) => held.sessionId === sessionId);
-    if (before.stamp !== stamp || !stillLeased) return null;
-    const version = (before.versions[0] ?? 0) + 1;
-    if (!(await writeNewFile(manifestPath(folder, version), manifestText))) return null;
-    // The number is also free when another tab has since used it and moved on.
-    if ((await survey(folder)).versions[0] !== version) return null;
-    await removeManifestsBelow(before.versions, save?.manifest.version);
-    return version;
+  async function leave(held) {
+    const hadCompany = (await survey(held.folder)).liveLeases.length > 1;
+    await removeUnneeded(held);
+    await removeFiles([leasePath(held.folder, lease)]);
+    // Two sessions that close together have each kept what the other held.
+    if (hadCompany) await removeUnneeded(held);
+    await tidyFolder(held.folder);
   }
 
-  // Copies all that this session may load, its undo tiles included, into a draft of its own.
-  async function copyInto(target, { manifestText, version, tileIds }) {
-    try {
-      await takeLease(target, lease);
-      const copied = await parts.copyTo(target);
-      if (!tileIds.every((id) => copied.has(id))) throw new Error(MISSING_TILE);
-      await writeNewFile(manifestPath(target, version), manifestText);
-      return copied;
-    } catch (error) {
-      await removeFolder(target);
-      throw error;
-    }
-  }
-
-  // Left behind, a dead lease asks for a full sweep.
-  async function abandon(left) {
-    await writeNewFile(leasePath(left, { ...lease, run: 'ended' }), '').catch(() => {});
-    await removeFiles([leasePath(left, lease)]);
-    await tidyFolder(left);
-  }
-
-  async function commitAsNewDraft(manifestText, tileIds) {
-    const [left, id] = [folder, newId()];
+  async function fork(pending) {
+    const [left, id] = [parts, newId()];
     const version = (save?.manifest.version ?? 0) + 1;
-    const copied = await copyInto(draftFolder(scope, id), { manifestText, version, tileIds });
-    folder = draftFolder(scope, id);
-    parts.switchTo(folder, copied);
+    parts = await commitToCopy(draftFolder(scope, id), { parts, lease }, { ...pending, version });
     session.id = id;
-    await abandon(left);
+    await leave(left).catch(ignore);
     return version;
   }
 
-  async function commit({ title = null, challenge = null, thumbnail, ...contents }, mayFork) {
+  async function commit({ title, challenge, thumbnail, ...contents }, mayFork) {
     const manifest = {
       format: FORMAT,
       contentsId: newPartId(),
       thumbnailId: thumbnail ? newPartId() : (save?.manifest.thumbnailId ?? null),
-      title,
-      challenge,
+      title: title ?? null,
+      challenge: challenge ?? null,
       width: contents.artwork?.width,
       height: contents.artwork?.height,
       updatedAt: new Date().toISOString(),
@@ -114,71 +84,69 @@ export async function openDraft(scope, draftId) {
     if (!isContents(contents) || !isManifest(manifest))
       throw new Error('This drawing is not valid.');
     const tileIds = tileIdsOf(contents);
-    if (!tileIds.every(parts.has)) throw new Error(MISSING_TILE);
+    if (!tileIds.every(parts.has)) throw new Error(MISSING_TILE_MESSAGE);
 
     if (thumbnail) await writePart(manifest.thumbnailId, 'thumbnail', thumbnail);
     await writePart(manifest.contentsId, 'contents', JSON.stringify(contents));
     const manifestText = JSON.stringify(manifest);
-    const inPlace = await commitInPlace(manifestText);
+    const inPlace = await commitInPlace(parts.folder, { stamp, lease }, manifestText);
     if (!inPlace && !mayFork) return { forked: false, overtaken: true };
-    const version = inPlace ?? (await commitAsNewDraft(manifestText, tileIds));
+    const version = inPlace ?? (await fork({ manifestText, tileIds }));
 
     previousSave = save;
     save = { manifest: { ...manifest, version }, contents, tileIds };
     stamp = stampOf(version, manifestText);
-    session.record = recordOf(save.manifest, contents);
+    session.record = recordOf(save);
+    await removeManifestsBelow(parts.folder, previousSave?.manifest.version).catch(ignore);
     return { forked: !inPlace };
   }
 
   async function close() {
     const hasFiles = isLeased && !isClosed;
     isClosed = true;
-    if (!hasFiles) return undefined;
-    const now = await readFolder(folder);
-    if (previousSave && now.stamp === stamp) {
-      await removeManifestsBelow(now.versions, save.manifest.version);
+    if (!hasFiles) return;
+    if (previousSave && (await readFolder(parts.folder)).stamp === stamp) {
+      await removeManifestsBelow(parts.folder, save.manifest.version);
     }
-    // Parts kept for another session would have no owner if that one closed at the same moment.
-    const hadCompany = now.liveLeases.length > 1 || now.stamp !== stamp;
-    if (hadCompany && partCount) return abandon(folder);
-    await removeUnneeded(new Set());
-    await removeFiles([leasePath(folder, lease)]);
-    return tidyFolder(folder);
+    await leave(parts);
+  }
+
+  async function readTile(id) {
+    const asked = parts;
+    const tile = await asked.read(id);
+    if (tile) return tile;
+    const hasForkedMeanwhile = asked !== parts;
+    if (hasForkedMeanwhile) return readTile(id);
+    throw new Error(MISSING_TILE_MESSAGE);
   }
 
   const session = {
     id: draftId,
-    record: save && recordOf(save.manifest, save.contents),
+    record: save && recordOf(save),
     newTileId: newPartId,
     rawTileIds: () => parts.idsOfKind('raw'),
-
-    async readTile(id) {
-      const tile = await parts.read(id);
-      if (!tile) throw new Error(MISSING_TILE);
-      return tile;
-    },
-
+    readTile,
     writeTile: (id, encoding, bytes) => inTurn(() => writePart(id, encoding, bytes)),
 
     // With `fork: false`, a draft changed by someone else is left alone and `overtaken` is true.
-    commit: (fields, { fork = true } = {}) => inTurn(() => commit(fields, fork)),
+    commit: (fields, options) => inTurn(() => commit(fields, options?.fork ?? true)),
 
     sweep(liveTileIds) {
       const liveIds = new Set(liveTileIds);
-      return inTurn(() => {
+      return inTurn(async () => {
         // Others read the opened contents to learn what our lease holds.
         liveIds.add(lease.contentsId).add(save?.manifest.thumbnailId);
-        return isLeased ? removeUnneeded(liveIds) : undefined;
+        if (isLeased) await removeUnneeded(parts, liveIds);
       });
     },
 
-    // Stores the opened or last committed save as another draft.
+    // Stores the opened save as another draft.
     copyAs: (toScope, toId) =>
       inTurn(async () => {
         const { version, ...manifest } = save.manifest;
         const target = draftFolder(toScope, toId);
-        const manifestText = JSON.stringify(manifest);
-        await copyInto(target, { manifestText, version, tileIds: save.tileIds });
+        const pending = { manifestText: JSON.stringify(manifest), version, tileIds: save.tileIds };
+        await commitToCopy(target, { parts, lease }, pending);
         await removeFiles([leasePath(target, lease)]);
       }),
 
@@ -186,6 +154,6 @@ export async function openDraft(scope, draftId) {
   };
 
   // What a killed run left may be what fills the disk, so it goes before this session's writes.
-  if (save) inTurn(() => tidyFolder(folder)).catch(() => {});
+  if (save) inTurn(() => tidyFolder(parts.folder)).catch(ignore);
   return session;
 }
