@@ -1,4 +1,4 @@
 // The routes for drafts.
-import { Screen } from '../components/Screen';
+import { DraftsScreen } from '../screens/DraftsScreen';
 
-export const draftRoutes = [{ name: 'Drafts', tab: true, component: Screen }];
+export const draftRoutes = [{ name: 'Drafts', tab: true, component: DraftsScreen }];

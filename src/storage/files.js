@@ -6,8 +6,14 @@ import { fromDiskName, toDiskNames } from './fileNames';
 // Writes are synchronous, so one staging file serves them all and a kill leaves at most one.
 const STAGING_NAME = 'unfinished-write';
 
-const fileAt = (path) => new File(Paths.document, ...toDiskNames(path));
-const folderAt = (path) => new Directory(Paths.document, ...toDiskNames(path));
+let documentUri;
+
+// The library's own joining and `name` parse URLs in JavaScript, which is slow on a phone. Disk
+// names need no escaping, so plain strings do.
+const uriOf = (path) => (documentUri ??= Paths.document.uri) + toDiskNames(path).join('/');
+const nameOf = ({ uri }) => fromDiskName(uri.split('/').findLast(Boolean));
+const fileAt = (path) => new File(uriOf(path));
+const folderAt = (path) => new Directory(uriOf(path));
 
 async function readIfPresent(path, read) {
   const file = fileAt(path);
@@ -20,15 +26,15 @@ async function readIfPresent(path, read) {
   }
 }
 
-function stageAndMove(target, content) {
-  const staged = new File(Paths.document, STAGING_NAME);
+function stageAndMove(path, target, content) {
+  const staged = fileAt(STAGING_NAME);
   try {
     staged.write(content);
     // Android writes bytes with one channel call, which stops short without an error when full.
     if (typeof content !== 'string' && staged.size !== content.length) {
       throw new Error('No space left on device');
     }
-    target.parentDirectory.create({ intermediates: true, idempotent: true });
+    folderAt(path.replace(/[^/]*$/, '')).create({ intermediates: true, idempotent: true });
     staged.moveSync(target, { overwrite: true });
   } catch (error) {
     if (staged.exists) staged.delete();
@@ -42,21 +48,21 @@ export const readTextFile = (path) => readIfPresent(path, (file) => file.text())
 
 // Takes bytes or text. A kill while replacing can leave no file: use documents for what must last.
 export async function writeFile(path, content) {
-  stageAndMove(fileAt(path), content);
+  stageAndMove(path, fileAt(path), content);
 }
 
 // Resolves to false, and changes nothing, when the name is taken.
 export async function writeNewFile(path, content) {
   const target = fileAt(path);
   if (target.exists) return false;
-  stageAndMove(target, content);
+  stageAndMove(path, target, content);
   return true;
 }
 
 // The names of the files and folders directly inside a folder; none for a missing one.
 export async function listFiles(path) {
   const folder = folderAt(path);
-  return folder.exists ? folder.list().map((entry) => fromDiskName(entry.name)) : [];
+  return folder.exists ? folder.list().map(nameOf) : [];
 }
 
 // Removes the files in the order given, passing over missing ones.

@@ -1,3 +1,6 @@
 // The drafts part of the store.
+import drafts from './list';
 
-export const reducers = {};
+export { loadThumbnail, refreshDraft, refreshDrafts, removeDraft, selectDraftList } from './list';
+
+export const reducers = { drafts };

@@ -1,0 +1,36 @@
+// A draft's picture, read from storage only while its card is near the screen.
+import { useEffect, useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { Icon } from '../../../components/Icon';
+import { colours, sizes } from '../../../constants/theme';
+import { loadThumbnail } from '../../../store/drafts';
+
+export function DraftThumbnail({ draft, side }) {
+  const dispatch = useDispatch();
+  const [uri, setUri] = useState(null);
+
+  useEffect(() => {
+    let isCurrent = true;
+    dispatch(loadThumbnail(draft)).then((loaded) => isCurrent && setUri(loaded));
+    return () => {
+      isCurrent = false;
+    };
+  }, [dispatch, draft]);
+
+  const square = { width: side, height: side };
+  return (
+    <View aria-hidden style={[styles.frame, square]}>
+      {draft.damaged && (
+        <Icon name="alert-circle-outline" size={sizes.emptyIcon} colour={colours.muted} />
+      )}
+      {uri && (
+        <Image testID="draft-thumbnail" source={{ uri }} resizeMode="contain" style={square} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', backgroundColor: colours.rule },
+});
