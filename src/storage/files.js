@@ -11,7 +11,7 @@ let documentUri;
 // The library's own joining and `name` parse URLs in JavaScript, which is slow on a phone. Disk
 // names need no escaping, so plain strings do.
 const uriOf = (path) => (documentUri ??= Paths.document.uri) + toDiskNames(path).join('/');
-const nameOf = ({ uri }) => fromDiskName(uri.split('/').findLast(Boolean));
+const nameOf = ({ uri }) => fromDiskName(decodeURIComponent(uri.split('/').findLast(Boolean)));
 const fileAt = (path) => new File(uriOf(path));
 const folderAt = (path) => new Directory(uriOf(path));
 
