@@ -71,6 +71,9 @@ export function createStamping(brush, painter, seed) {
         stamp(state, dab, 0);
     },
 
+    // The last dab is wide enough to lie under the pen already.
+    sketchTo() {},
+
     finish(state) {
       const { last, stamped, progress } = state;
       if (!last || brush.spacing > WIDEST_JOINED_SPACING) return;

@@ -49,6 +49,12 @@ export function createSweeping(painter) {
 
     finish(state) {
       if (state.skipped) flush(state);
+      painter.finish?.(state);
+    },
+
+    sketchTo(state, pen) {
+      if (painter.sketchTo) painter.sketchTo(state, pen);
+      else painter.sweep(state, state.anchor, pen);
     },
   };
 }

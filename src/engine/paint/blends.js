@@ -1,21 +1,70 @@
-// The ways in which paint meets the layer. Each is `(under, colour, level)` → pixel, with a level from
-// 0 to 255. Below 255 it counts in 256ths, so that two coats of 50% make exactly 128 and then 191.
-import { lockedTo, mixPixels, withAlpha } from './pixels';
+// The ways in which paint meets the layer.
+//
+// A blend is `(pixels, base, marks, count, colours)`: it writes `pixels` from the layer's `base` for
+// `count` marks, each `index << 8 | level`. A level of 255 is a full coat. Below that it counts in 256ths,
+// so that two coats of 50% make exactly 128 and then 191. A non-zero entry of `colours`, if there is such a
+// plane, replaces the brush's colour. The loops that large brushes lean on have `mixPixels` written out,
+// since without a JIT the call costs as much as the sum.
+import { lockedTo, mixPixels, shadesOf, withAlpha } from './pixels';
 
 const coat = (under, colour, level) => (level === 255 ? colour : mixPixels(under, colour, level));
 
-/**
- * Source-over. Where the layer holds the brush's own colour, only alpha is worked out and the colour
- * is looked up: rounding each faint coat would otherwise drive its channels to 0 or 255.
- */
-const createCover = (shades) => (under, colour, level) => {
-  if (level === 255) return colour;
-  const alpha = under >>> 24;
-  if (under !== shades[alpha] || colour !== shades[255]) return mixPixels(under, colour, level);
-  return shades[alpha + (((255 - alpha) * level + 127) >> 8)];
-};
+/** Source-over. */
+function createCover(brushColour) {
+  const brushShades = shadesOf(brushColour);
+  return (pixels, base, marks, count, colours) => {
+    const shades = brushShades;
+    const plain = brushColour;
+    let colour = plain;
+    let redBlue = colour & 0xff00ff;
+    let greenAlpha = (colour >> 8) & 0xff00ff;
+    for (let at = 0; at < count; at++) {
+      const mark = marks[at];
+      const index = mark >> 8;
+      const level = mark & 255;
+      const under = base[index];
+      if (colours) {
+        colour = colours[index] || plain;
+        redBlue = colour & 0xff00ff;
+        greenAlpha = (colour >> 8) & 0xff00ff;
+      }
+      if (level === 255) {
+        pixels[index] = colour;
+      } else if (under >> 24 !== -1 && colour === plain && under === shades[under >>> 24]) {
+        // Over nothing, or over the brush's own colour, only alpha is worked out. Rounding the channels
+        // of many faint coats would drive them to 0 or 255.
+        const alpha = under >>> 24;
+        pixels[index] = shades[alpha ? alpha + (((255 - alpha) * level + 127) >> 8) : level];
+      } else {
+        const rest = 256 - level;
+        pixels[index] =
+          ((((under & 0xff00ff) * rest + redBlue * level + 0x7f007f) >> 8) & 0xff00ff) |
+          ((((under >> 8) & 0xff00ff) * rest + greenAlpha * level + 0x7f007f) & ~0xff00ff);
+      }
+    }
+  };
+}
 
-const coverLocked = (under, colour, level) => coat(under, withAlpha(colour, under >>> 24), level);
+/** Scales alpha, and colour by exactly what alpha lost after rounding. */
+function erase(pixels, base, marks, count) {
+  for (let at = 0; at < count; at++) {
+    const mark = marks[at];
+    const index = mark >> 8;
+    const level = mark & 255;
+    const under = base[index];
+    if (level === 255 || under === 0) {
+      pixels[index] = 0;
+      continue;
+    }
+    const alpha = ((under >>> 24) * (256 - level) + 128) >> 8;
+    const scale = alpha / (under >>> 24);
+    pixels[index] =
+      ((under & 255) * scale + 0.5) |
+      (((under & 0xff00) * scale + 0x80) & 0xff00) |
+      (((under & 0xff0000) * scale + 0x8000) & 0xff0000) |
+      (alpha << 24);
+  }
+}
 
 /** Multiplies each channel of `colour` by that of `under` plus `bare`. (n × 257) >> 16 divides by 255. */
 function stain(under, colour, bare) {
@@ -25,23 +74,51 @@ function stain(under, colour, bare) {
   return red | (green << 8) | (blue << 16) | (((under >>> 24) + bare) << 24);
 }
 
-/** Multiply, in which the clear part of the layer counts as white paper. */
-const dye = (under, colour, level) =>
-  coat(under, stain(under, colour, 255 - (under >>> 24)), level);
+/** A blend that goes from the layer towards `fullCoat(under, colour)`, which neighbours often share. */
+const towards = (fullCoat) => (brushColour) => (pixels, base, marks, count, colours) => {
+  let lastUnder = 0;
+  let lastColour = brushColour;
+  let target = fullCoat(0, brushColour);
+  for (let at = 0; at < count; at++) {
+    const mark = marks[at];
+    const index = mark >> 8;
+    const under = base[index];
+    const colour = (colours && colours[index]) || brushColour;
+    if (under !== lastUnder || colour !== lastColour) {
+      target = fullCoat((lastUnder = under), (lastColour = colour));
+    }
+    const level = mark & 255;
+    pixels[index] = level === 255 || under === target ? target : mixPixels(under, target, level);
+  }
+};
 
-const dyeLocked = (under, colour, level) => coat(under, stain(under, colour, 0), level);
+/** Goes towards `colours` as they are, clear ones included. */
+const replace = (alphaLock) => () => (pixels, base, marks, count, colours) => {
+  for (let at = 0; at < count; at++) {
+    const mark = marks[at];
+    const index = mark >> 8;
+    const under = base[index];
+    const colour = colours[index];
+    const pixel = under === colour ? under : coat(under, colour, mark & 255);
+    pixels[index] = alphaLock ? lockedTo(under, pixel) : pixel;
+  }
+};
 
-const erase = (under, colour, level) =>
-  level === 255 ? 0 : withAlpha(under, ((under >>> 24) * (256 - level) + 128) >> 8);
+const BLENDS = {
+  cover: createCover,
+  // Multiply, in which the clear part of the layer counts as white paper.
+  dye: towards((under, colour) => stain(under, colour, 255 - (under >>> 24))),
+  erase: () => erase,
+  replace: replace(false),
+};
 
-const replaceLocked = (under, colour, level) => lockedTo(under, coat(under, colour, level));
+const ALPHA_LOCKED_BLENDS = {
+  cover: towards((under, colour) => withAlpha(colour, under >>> 24)),
+  dye: towards((under, colour) => stain(under, colour, 0)),
+  erase: () => null,
+  replace: replace(true),
+};
 
-const leave = (under) => under;
-
-/** `action` is 'cover', 'dye', 'erase' or 'replace'. `marksClear` says whether clear pixels can change. */
-export function blendFor(action, alphaLock, shades) {
-  const blends = alphaLock
-    ? { cover: coverLocked, dye: dyeLocked, erase: leave, replace: replaceLocked }
-    : { cover: createCover(shades), dye, erase, replace: coat };
-  return { blend: blends[action], marksClear: !alphaLock && action !== 'erase' };
-}
+/** The blend for 'cover', 'dye', 'erase' or 'replace', or null if it can change nothing. */
+export const blendFor = (action, alphaLock, colour) =>
+  (alphaLock ? ALPHA_LOCKED_BLENDS : BLENDS)[action](colour);

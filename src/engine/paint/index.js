@@ -10,6 +10,9 @@ const WORK_PER_ADVANCE = 240000;
 const POINT_WORK = 30;
 // A pen that has been silent for this long is being held still.
 const HELD_AFTER_MS = 50;
+// The exact tail of a wide, quick stroke costs more than the rest of the frame, and is gone by the next.
+const SKETCHED_FROM_RADIUS = 24;
+const SKETCHED_FROM_SPEED = 0.6;
 
 /** A brush in which every setting that its kind does not obey has its default. */
 function effectiveBrush(partial) {
@@ -44,13 +47,13 @@ export function createStroke({ brush: settings, pointer, seed = 0, ...options })
   let heldUntilMs;
   let hasTail = false;
   let isTailStale = false;
+  let isTailSketched = false;
   let isLifted = false;
   let isRetapering = false;
   let isDone = false;
 
   const paintedLength = () => path.points[nextPoint - 1]?.distance ?? 0;
-  const follow = (progress, point) =>
-    medium.follow(progress, dabAt(point, path.hasPressure(), strokeLength));
+  const dabOf = (point) => dabAt(point, path.hasPressure(), strokeLength);
 
   /** Keeps a checkpoint one taper back, or at the start while the two tapers could still meet. */
   function keepRestart() {
@@ -87,22 +90,34 @@ export function createStroke({ brush: settings, pointer, seed = 0, ...options })
     while (nextPoint < path.points.length) {
       if (surface.work >= WORK_PER_ADVANCE) return false;
       if (taperPx && !isLifted) keepRestart();
-      follow(state, path.points[nextPoint++]);
+      medium.follow(state, dabOf(path.points[nextPoint++]));
       surface.work += POINT_WORK;
     }
     return true;
   }
 
   /** Paints on to the pen, in a way that the next frame takes back. */
-  function paintTail() {
+  function paintTail(isMoving) {
+    const tail = path.tail(heldUntilMs);
+    if (tail.length === 0) return;
     const { surface } = medium;
     const tailState = copyOf(state);
-    const limit = surface.work + WORK_PER_ADVANCE;
     surface.addCheckpoint();
     hasTail = true;
-    for (const point of path.tail(heldUntilMs)) {
-      if (surface.work >= limit) break;
-      follow(tailState, point);
+
+    const last = tail[tail.length - 1];
+    const pen = dabOf(last);
+    isTailSketched =
+      isMoving &&
+      nextPoint > 0 &&
+      pen.radius >= SKETCHED_FROM_RADIUS &&
+      last.speed >= SKETCHED_FROM_SPEED &&
+      last.distance - paintedLength() <= pen.radius;
+    if (isTailSketched) return medium.sketchTo(tailState, pen);
+
+    const limit = surface.work + WORK_PER_ADVANCE;
+    for (const point of tail) {
+      if (surface.work < limit) medium.follow(tailState, dabOf(point));
     }
     medium.finish(tailState);
   }
@@ -121,17 +136,15 @@ export function createStroke({ brush: settings, pointer, seed = 0, ...options })
   }
 
   function advanceDown(timeMs) {
-    if (brush.buildUp && timeMs - path.latestMs() > HELD_AFTER_MS) {
-      heldUntilMs = timeMs;
-      isTailStale = true;
-    }
-    if (isTailStale) {
+    const isMoving = timeMs - path.latestMs() <= HELD_AFTER_MS;
+    if (!isMoving && brush.buildUp) heldUntilMs = timeMs;
+    if (isTailStale || (!isMoving && (isTailSketched || brush.buildUp))) {
       removeTail();
       isTailStale = !paintSettled();
-      if (!isTailStale) paintTail();
+      if (!isTailStale) paintTail(isMoving);
       medium.present();
     }
-    return isTailStale || brush.buildUp > 0;
+    return isTailStale || isTailSketched || brush.buildUp > 0;
   }
 
   return {

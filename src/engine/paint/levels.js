@@ -11,9 +11,9 @@ export const INK_PER_DENSITY = 8192;
 // Enough to round to an alpha of 255.
 const OPAQUE_DENSITY = 7;
 
-export const PLAIN_INK_SHIFT = 4;
-export const TEXTURED_INK_SHIFT = 7;
-export const TEXTURE_BITS = 5;
+const PLAIN_INK_SHIFT = 4;
+const TEXTURED_INK_SHIFT = 7;
+const TEXTURE_LEVELS = 32;
 
 const remember = createRecent(12);
 
@@ -24,19 +24,19 @@ export const rimWidth = ({ size }) => Math.min(16, 1.2 + size * 0.11);
 
 /** Light paint catches only the peaks of the paper, and heavier paint reaches down into its valleys. */
 function grained(cover, height, grain) {
-  const reach = cover ** 0.8;
-  const caught = smoothstep((reach * 1.45 - (1 - height)) / 0.45);
-  return lerp(cover, caught * lerp(0.35, 1, reach), grain);
+  const reach = cover ** 0.75;
+  const caught = smoothstep((reach * 1.6 - (1 - height)) / 0.75);
+  return lerp(cover, caught * lerp(0.4, 1, reach), grain);
 }
 
 /** A wash is thin and uneven in the middle, and pigment gathers where it ends. `inside` is 0 there. */
 function washed(inside, pigment, wetEdge) {
-  const middle = 0.42 * lerp(0.78, 1.22, pigment);
-  const rim = 0.42 * (1 - inside) ** 2.2;
-  return lerp(1, Math.min(1, middle + rim), wetEdge);
+  const middle = lerp(0.24, 0.52, pigment);
+  const rim = lerp(0.72, 0.86, pigment);
+  return lerp(1, lerp(middle, rim, (1 - inside) ** 2.4), wetEdge);
 }
 
-function createShading(brush, isSolid) {
+function createResponse(brush, isSolid) {
   const grain = brush.grain / 100;
   const wetEdge = brush.wetEdge / 100;
   const rim = rimWidth(brush);
@@ -60,13 +60,13 @@ function createShading(brush, isSolid) {
 }
 
 function buildTable(brush, isSolid, inkShift, textureLevels) {
-  const shading = createShading(brush, isSolid);
+  const response = createResponse(brush, isSolid);
   const lastStep = FULL_INK >> inkShift;
   const cap = (255 * brush.opacity) / 100;
   const table = new Uint8Array((lastStep + 1) * textureLevels);
   for (let step = 1, index = textureLevels; step <= lastStep; step++) {
     for (let texture = 0; texture < textureLevels; texture++) {
-      const alpha = shading(step / lastStep, (texture + 0.5) / textureLevels);
+      const alpha = response(step / lastStep, (texture + 0.5) / textureLevels);
       // Density never quite reaches 1, so whatever would round to opaque counts as the full cap.
       table[index++] = Math.round(alpha > 0.998 ? cap : alpha * cap);
     }
@@ -74,16 +74,13 @@ function buildTable(brush, isSolid, inkShift, textureLevels) {
   return table;
 }
 
-/**
- * With no texture the index is `ink >> PLAIN_INK_SHIFT`. With one, it is `ink >> TEXTURED_INK_SHIFT`
- * followed by the top TEXTURE_BITS of the texture.
- */
+/** With no texture the index is the top 12 bits of ink. With one, it is 9 bits of ink, then 5 of texture. */
 export function levelTable(brush, isSolid) {
   const { opacity, grain, wetEdge } = brush;
   const key = [isSolid, opacity, grain, wetEdge && [wetEdge, rimWidth(brush), brush.flow]].join();
   return remember(key, () =>
     grain || wetEdge
-      ? buildTable(brush, isSolid, TEXTURED_INK_SHIFT, 1 << TEXTURE_BITS)
+      ? buildTable(brush, isSolid, TEXTURED_INK_SHIFT, TEXTURE_LEVELS)
       : buildTable(brush, isSolid, PLAIN_INK_SHIFT, 1),
   );
 }

@@ -6,18 +6,17 @@ import { opaquePixel } from './pixels';
 import { blankPlane, copyOfPlane } from './planes';
 import { createShading } from './shading';
 import { createSurface } from './surface';
-import { BLUR_REACH, createBlurTip } from './tips/blur';
-import { BRISTLE_CAP_SHARE, createBristlePainter } from './tips/bristles';
+import { BLUR_REACH, createBlurrer } from './tips/blur';
+import { createBristles } from './tips/bristles';
 import { createRibbon } from './tips/ribbon';
-import { SMUDGE_CAP_SHARE, createSmudgeShading, createSmudger } from './tips/smudge';
+import { createSmudgeShading, createSmudger } from './tips/smudge';
 import { createSoftTip } from './tips/soft';
 import { createSolidTip, tipReach } from './tips/solid';
 import { createSprayTip } from './tips/spray';
-import { createWetMixer } from './tips/wetMix';
+import { createWetMixer, wetBristles, wetTip } from './tips/wetMix';
 
 // Up to this spacing, dabs run together so closely that the shape they sweep looks the same.
 const WIDEST_SWEPT_SPACING = 15;
-const CLOSEST_RIBBON_SPACING = 0.15;
 
 const drags = (brush) => brush.kind === 'smudge' && brush.smudgeMode === 'drag';
 const blurs = (brush) => brush.kind === 'smudge' && brush.smudgeMode === 'blur';
@@ -49,50 +48,18 @@ function planesFor(brush) {
   };
 }
 
-const ribbonTip = (paintPiece, capShare) => ({
-  ...createRibbon(paintPiece, capShare),
-  closestSpacing: CLOSEST_RIBBON_SPACING,
-});
-
-/** Runs a ribbon of mixed colour, a little wider than the tip, under each of the tip's marks. */
-function withWetMix(tip, mix, reach) {
-  const ribbon = createRibbon(mix, 1);
-  const widened = (dab) => ({ ...dab, radius: dab.radius * reach + 2 });
-  function colour(state, from, to) {
-    ribbon.sweep(state, widened(from), widened(to));
-    ribbon.finish({ ...state, tip: widened(to) });
-  }
-  return {
-    closestSpacing: tip.closestSpacing,
-    stamp(state, dab, weight) {
-      colour(state, dab, dab);
-      tip.stamp(state, dab, weight);
-    },
-    sweep:
-      tip.sweep &&
-      ((state, from, to) => {
-        colour(state, from, to);
-        tip.sweep(state, from, to);
-      }),
-  };
-}
-
 function tipFor(surface, brush, colour, seed, patternSeed) {
-  if (drags(brush))
-    return ribbonTip(createSmudger(surface, brush, largestRadius(brush)), SMUDGE_CAP_SHARE);
-  if (blurs(brush)) return createBlurTip(surface, brush);
-  const mix = brush.wetMix ? createWetMixer(surface, brush, colour, patternSeed) : null;
+  if (drags(brush)) return createRibbon(surface, createSmudger(brush));
+  if (blurs(brush)) return createRibbon(surface, createBlurrer(surface, brush));
+  const mixer = brush.wetMix ? createWetMixer(surface, brush, colour, patternSeed) : null;
   if (brush.tip === 'bristle') {
-    const paintBristles = createBristlePainter(surface, brush, patternSeed);
-    return ribbonTip((state, piece) => {
-      mix?.(state, piece);
-      paintBristles(state, piece);
-    }, BRISTLE_CAP_SHARE);
+    const bristles = createBristles(brush, patternSeed);
+    return createRibbon(surface, mixer ? wetBristles(mixer, bristles) : bristles);
   }
   const createTip =
     brush.tip === 'spray' ? createSprayTip : isSolid(brush) ? createSolidTip : createSoftTip;
   const tip = createTip(surface, brush, seed);
-  return mix ? withWetMix(tip, mix, tipReach(brush)) : tip;
+  return mixer ? wetTip(surface, mixer, tip, tipReach(brush)) : tip;
 }
 
 /** How far from its path a brush may read or change the layer. */
@@ -103,8 +70,8 @@ export const reachOf = (brush) =>
 
 /**
  * `start()` makes the state of a stroke, `follow(state, dab)` paints up to a dab and `finish(state)` paints
- * the end. `present()` then brings the surface's results up to date. `seed` varies scatter and spray,
- * and `patternSeed` the bristles and the mottle of a wash.
+ * the end. `sketchTo(state, dab)` is a cheap stand-in for both. `present()` then brings the results up to
+ * date. `seed` varies scatter and spray, and `patternSeed` the bristles and the mottle of a wash.
  */
 export function createMedium({ brush, colour: hex, alphaLock, seed, patternSeed, ...layer }) {
   const colour = opaquePixel(hex);
@@ -126,12 +93,8 @@ export function createMedium({ brush, colour: hex, alphaLock, seed, patternSeed,
 
   return {
     surface,
+    ...layout,
     start: () => ({ ...layout.start(), tip: null, heading: null, carry: null }),
-    follow: layout.follow,
-    finish(state) {
-      layout.finish(state);
-      if (isSwept) tip.finish?.(state);
-    },
     present: () => surface.present(shade),
   };
 }

@@ -5,8 +5,7 @@ import tinycolor from 'tinycolor2';
 const PAIR = 0x00ff00ff;
 const PAIR_ROUNDING = 0x007f007f;
 
-export const packPixel = (red, green, blue, alpha) =>
-  red | (green << 8) | (blue << 16) | (alpha << 24);
+const packPixel = (red, green, blue, alpha) => red | (green << 8) | (blue << 16) | (alpha << 24);
 
 export function opaquePixel(colour) {
   const { r, g, b } = tinycolor(colour).toRgb();

@@ -1,4 +1,5 @@
 // The shape that a round tip sweeps between two dabs: both discs and the tangents that join them.
+import { halfPlane } from './halfPlanes';
 
 /**
  * `depthAt(x, y)` is how far a point lies inside the shape. `outline(grow)` describes the shape grown
@@ -17,6 +18,7 @@ export function roundShape(first, second) {
   const sine = length ? (toRadius - fromRadius) / length : 0;
   const cosine = Math.sqrt(1 - sine * sine);
   const spread = sine / cosine;
+  const setback = Math.max(0, spread) * (fromRadius + 1) + 1;
 
   function tangent(side, fromReach, toReach) {
     const outX = -sine * headingX - side * cosine * headingY;
@@ -35,6 +37,11 @@ export function roundShape(first, second) {
   return {
     // Pixel centres lie this far apart across the line. An edge this wide gives it even weight.
     edgeWidth: Math.max(Math.abs(headingX), Math.abs(headingY)),
+
+    // Behind this line the shape is only the first disc, which the segment before has drawn.
+    ahead: length
+      ? halfPlane(fromX - headingX * setback, fromY - headingY * setback, headingX, headingY)
+      : null,
 
     depthAt(x, y) {
       const along = (x - fromX) * headingX + (y - fromY) * headingY;

@@ -1,40 +1,32 @@
 // Smudging: the stroke is cut into lanes one pixel wide. Each carries a running average of the pixels
 // that it has passed, and leaves some of it on the next. Every pixel is visited once, so a thin line is
 // drawn out into an even trail rather than a row of copies.
+import { largestRadius } from '../../brushes/dynamics';
 import { lerp } from '../maths';
 import { lockedTo, mixPixels } from '../pixels';
-import { ONE, walkPiece } from './ribbon';
-import { PROFILE_STEPS, tipProfile } from './soft';
+import { PROFILE_PEAK, tipProfile } from './profiles';
+import { ONE, OUTLINE } from './runs';
 
-export const SMUDGE_CAP_SHARE = 0.6;
-// A lane holds premultiplied red, green, blue and alpha with 12 more bits each, then how many pixels it has met.
-const LANE_FIELDS = 5;
-const MET = 4;
-const RATE_ONE = 2048;
-const LONGEST_TRAIL_PX = 512;
+// A lane is five numbers: premultiplied red, green, blue and alpha, then the share that the next pixel
+// would have in a plain mean. That starts at 1, so one stray pixel cannot colour a whole trail.
+const LANE = 5;
+const MEAN_SHARE = 4;
 const SPREAD_PER_PX = 0.03;
-const PIXEL_WORK = 7;
-const SAME_HUE = 0.75 * 4096;
+// The trail is this many times shorter at the brush's edge than in its middle.
+const EDGE_SHORTENING = 3;
 
-// A lane that has met few pixels holds their plain mean, so one stray pixel cannot colour a whole trail.
-const MEAN_RATES = Uint16Array.from(
-  { length: LONGEST_TRAIL_PX + 1 },
-  (_, met) => RATE_ONE / (met + 1),
-);
-
-/** Lets each lane share a little with its neighbours, and empties those that the brush no longer covers. */
+/** Lets each lane share a little with the next, and empties those that the brush no longer covers. */
 function spreadLanes(carry, middle, halfWidth, length) {
-  const first = Math.max(0, Math.floor(middle - halfWidth)) * LANE_FIELDS;
-  const end = Math.ceil(middle + halfWidth + 1) * LANE_FIELDS;
-  carry.fill(0, 0, first).fill(0, end);
-  const share = (256 * Math.min(0.4, SPREAD_PER_PX * length)) | 0;
-  const last = Math.min(end, carry.length) - LANE_FIELDS;
-  for (let lane = first; lane < last; lane += LANE_FIELDS) {
-    if (carry[lane + MET] === 0 || carry[lane + LANE_FIELDS + MET] === 0) continue;
-    for (let at = lane; at < lane + MET; at++) {
-      const flow = ((carry[at + LANE_FIELDS] - carry[at]) * share) >> 8;
+  const first = Math.max(0, Math.floor(middle - halfWidth)) * LANE;
+  const end = Math.min(carry.length, Math.ceil(middle + halfWidth + 1) * LANE);
+  carry.fill(1, 0, first).fill(1, end);
+  const share = Math.min(0.4, SPREAD_PER_PX * length);
+  for (let lane = first; lane < end - LANE; lane += LANE) {
+    if (carry[lane + MEAN_SHARE] === 1 || carry[lane + LANE + MEAN_SHARE] === 1) continue;
+    for (let at = lane; at < lane + 4; at++) {
+      const flow = (carry[at + 5] - carry[at]) * share;
       carry[at] += flow;
-      carry[at + LANE_FIELDS] -= flow;
+      carry[at + 5] -= flow;
     }
   }
 }
@@ -42,116 +34,95 @@ function spreadLanes(carry, middle, halfWidth, length) {
 /** After the stroke doubles back, its left is its right. */
 function mirrorLanes(carry) {
   const old = carry.slice();
-  for (let lane = 0; lane < carry.length; lane += LANE_FIELDS) {
-    carry.set(old.subarray(lane, lane + LANE_FIELDS), carry.length - LANE_FIELDS - lane);
+  for (let lane = 0; lane < carry.length; lane += LANE) {
+    carry.set(old.subarray(lane, lane + LANE), carry.length - LANE - lane);
   }
 }
 
-/**
- * A channel of thin paint is rounded coarsely. If it is within that rounding of what the lane's colour
- * would be at its alpha, that is the better guess, and repeated smudges keep their hue.
- */
-function unrounded(channel, guess) {
-  const error = (channel << 12) - guess;
-  return error < SAME_HUE && error > -SAME_HUE ? guess : channel << 12;
-}
-
-function smudgeRun(colours, run, carry, middle, profile, pressure, trailRate) {
-  const { step, asideStep, acrossStep, beyondStep } = run;
-  const meanRates = MEAN_RATES;
-  let { index, across, beyond } = run;
+function smudgeRun(colours, run, carry, middle, profile, firmness, pickUp) {
+  const { end, step, asideStep, squareCurve } = run;
+  const outline = OUTLINE * ONE;
+  const edgePickUp = (pickUp * (EDGE_SHORTENING - 1)) / outline;
+  let { square, squareStep } = run;
   let aside = run.aside + middle * ONE + ONE / 2;
-  let hasChanged = false;
-  for (let left = run.count; left > 0; left--) {
-    const side = across >> 6;
-    const end = beyond >> 6;
-    const square = (side * side + end * end) >> 10;
-    if (square < PROFILE_STEPS) {
-      const lane = (aside >> 16) * LANE_FIELDS;
-      const met = carry[lane + MET];
-      let rate = meanRates[met];
-      if (rate > trailRate) carry[lane + MET] = met + 1;
-      else rate = trailRate;
+  let differences = 0;
 
-      const pixel = colours[index];
-      if (pixel !== 0 || carry[lane + 3] !== 0) {
-        const alpha = pixel >>> 24;
-        let red = (pixel & 255) << 12;
-        let green = (pixel & 0xff00) << 4;
-        let blue = (pixel & 0xff0000) >> 4;
-        const heldRed = (carry[lane] += ((red - carry[lane]) * rate) >> 11);
-        const heldGreen = (carry[lane + 1] += ((green - carry[lane + 1]) * rate) >> 11);
-        const heldBlue = (carry[lane + 2] += ((blue - carry[lane + 2]) * rate) >> 11);
-        const heldAlpha = (carry[lane + 3] += (((alpha << 12) - carry[lane + 3]) * rate) >> 11);
+  for (
+    let index = run.index;
+    index !== end;
+    index += step, aside += asideStep, square += squareStep, squareStep += squareCurve
+  ) {
+    if (square >= outline) continue;
+    const lane = (aside >> 16) * 5;
+    let rate = pickUp + edgePickUp * square;
+    const meanShare = carry[lane + 4];
+    if (meanShare > rate) carry[lane + 4] = (rate = meanShare) / (1 + meanShare);
 
-        const share = (profile[square] * pressure) >> 12;
-        const fineAlpha = (alpha << 12) + (((heldAlpha - (alpha << 12)) * share) >> 8);
-        const newAlpha = (fineAlpha + 2048) >> 12;
-        if (alpha !== 255 && alpha !== 0 && heldAlpha > 0) {
-          const ratio = (alpha << 12) / heldAlpha;
-          red = unrounded(red >> 12, (heldRed * ratio) | 0);
-          green = unrounded(green >> 12, (heldGreen * ratio) | 0);
-          blue = unrounded(blue >> 12, (heldBlue * ratio) | 0);
-        }
-        red += ((heldRed - red) * share) >> 8;
-        green += ((heldGreen - green) * share) >> 8;
-        blue += ((heldBlue - blue) * share) >> 8;
+    const pixel = colours[index];
+    const alpha = pixel >>> 24;
+    let heldAlpha = carry[lane + 3];
+    if (heldAlpha !== alpha) carry[lane + 3] = heldAlpha += (alpha - heldAlpha) * rate;
+    else if (alpha === 0) continue;
+    let red = pixel & 255;
+    let green = (pixel >> 8) & 255;
+    let blue = (pixel >> 16) & 255;
+    const heldRed = (carry[lane] += (red - carry[lane]) * rate);
+    const heldGreen = (carry[lane + 1] += (green - carry[lane + 1]) * rate);
+    const heldBlue = (carry[lane + 2] += (blue - carry[lane + 2]) * rate);
 
-        // Colour follows the rounded alpha, so that rounding alpha does not lighten or darken it.
-        const scale =
-          newAlpha === 255 || newAlpha === 0
-            ? newAlpha && 1024
-            : ((newAlpha << 22) / fineAlpha) | 0;
-        red = (red * scale + 0x200000) >> 22;
-        green = (green * scale + 0x200000) >> 22;
-        blue = (blue * scale + 0x200000) >> 22;
-        const result =
-          (red < newAlpha ? red : newAlpha) |
-          ((green < newAlpha ? green : newAlpha) << 8) |
-          ((blue < newAlpha ? blue : newAlpha) << 16) |
-          (newAlpha << 24);
-        if (result !== pixel) {
-          colours[index] = result;
-          hasChanged = true;
-        }
+    const share = profile[square >> 16] * firmness;
+    const fineAlpha = alpha + (heldAlpha - alpha) * share;
+    const newAlpha = (fineAlpha + 0.5) | 0;
+    if (alpha !== 255 && alpha !== 0) {
+      // Thin paint is rounded coarsely. Where the lane's own colour would round to nearly this pixel,
+      // it is the better guess, and repeated smudges keep their hue.
+      const ratio = alpha / heldAlpha;
+      const redError = heldRed * ratio - red;
+      const greenError = heldGreen * ratio - green;
+      const blueError = heldBlue * ratio - blue;
+      if (redError * redError + greenError * greenError + blueError * blueError < 1.2) {
+        red += redError;
+        green += greenError;
+        blue += blueError;
       }
     }
-    index += step;
-    aside += asideStep;
-    across += acrossStep;
-    beyond += beyondStep;
+    // Colour follows the rounded alpha, so that rounding does not lighten or darken it.
+    const scale = newAlpha && newAlpha / fineAlpha;
+    const result =
+      ((red + (heldRed - red) * share) * scale + 0.5) |
+      (((green + (heldGreen - green) * share) * scale + 0.5) << 8) |
+      (((blue + (heldBlue - blue) * share) * scale + 0.5) << 16) |
+      (newAlpha << 24);
+    colours[index] = result;
+    differences |= result ^ pixel;
   }
-  return hasChanged;
+  return differences !== 0;
 }
 
-/** Returns `paintPiece(state, piece)` for a ribbon. It changes the `colours` plane, and keeps `state.carry`. */
-export function createSmudger(surface, brush, largestRadius) {
+/** A ribbon's painter. It changes the `colours` plane, and keeps its lanes in `state.carry`. */
+export function createSmudger(brush) {
   const strength = brush.strength / 100;
-  const middle = Math.ceil(largestRadius) + 2;
-  const trailPerWidth = 0.08 + (0.7 * strength) / (1.12 - strength);
+  const middle = Math.ceil(largestRadius(brush)) + 2;
+  const trailPerWidth = 0.1 + (0.8 * strength) / (1.12 - strength);
+  const firmness = lerp(0.55, 1, strength) / PROFILE_PEAK;
 
-  return (state, piece) => {
-    const { from, to, length, cap } = piece;
-    const carry = (state.carry ??= new Int32Array((2 * middle + 1) * LANE_FIELDS));
+  function begin(state, { from, to, length, cap, isReversed }) {
+    // A tap has no direction to drag in.
+    if (cap > 0 && to.distance === 0) return null;
+    const carry = (state.carry ??= new Float64Array((2 * middle + 1) * LANE).fill(1));
     const radius = Math.max(from.radius, to.radius);
-    if (piece.isReversed) mirrorLanes(carry);
+    if (isReversed) mirrorLanes(carry);
     if (length) spreadLanes(carry, middle, radius + 0.5, length);
 
-    const amount = (from.amount + to.amount) / 2;
-    const trailPx = Math.max(2, Math.min(LONGEST_TRAIL_PX, 2 * radius * trailPerWidth * amount));
-    const trailRate = Math.ceil(RATE_ONE / trailPx) | 0;
-    // At a flow of 1% a density profile is simply the tip's own shape.
-    const profile = tipProfile(
-      Math.min((brush.hardness / 100) * radius, radius - 0.5) / (radius + 0.5),
-      1,
-    );
-    const pressure = (256 * lerp(0.6, 1, strength)) | 0;
-    // A tap has no direction to drag in.
-    if (cap && state.anchor?.distance < 1) return;
-    walkPiece(surface, piece, PIXEL_WORK, (tile, run) =>
-      smudgeRun(tile.colours, run, carry, middle, profile, pressure, trailRate),
-    );
-  };
+    const trailPx = radius * trailPerWidth * (from.amount + to.amount);
+    const pickUp = 1 / Math.max(EDGE_SHORTENING, trailPx);
+    const profile = tipProfile(radius, brush.hardness / 100, 1);
+    // Where it lands, the brush only takes up paint.
+    const pressed = cap < 0 && from.distance === 0 ? 0 : firmness;
+    return (tile, run) => smudgeRun(tile.colours, run, carry, middle, profile, pressed, pickUp);
+  }
+
+  return { begin, capShare: 0.85, pixelWork: 6 };
 }
 
 /** Returns `shade(tile)`, which shows the smudged colours up to the brush's opacity. */
@@ -160,8 +131,10 @@ export function createSmudgeShading(surface, { opacity }, alphaLock) {
   return (tile) => {
     const { base, colours, dirty } = tile;
     const pixels = surface.resultOf(tile);
-    if (share === 256 && !alphaLock)
-      return pixels.set(colours.subarray(dirty.top << 8, dirty.bottom << 8), dirty.top << 8);
+    if (share === 256 && !alphaLock) {
+      pixels.set(colours.subarray(dirty.top << 8, dirty.bottom << 8), dirty.top << 8);
+      return;
+    }
     for (let row = dirty.top; row < dirty.bottom; row++) {
       const end = (row << 8) + dirty.to[row];
       for (let index = (row << 8) + dirty.from[row]; index < end; index++) {

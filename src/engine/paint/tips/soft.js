@@ -1,36 +1,15 @@
 // Soft or faint tips, round or elliptical. Each dab adds its density to the ink.
 import { FULL_INK, INK_PER_DENSITY, densityOf } from '../levels';
-import { lerp, smoothstep } from '../maths';
-import { createRecent } from '../recent';
+import { clamp01, lerp } from '../maths';
 import { nibOf } from './flatShape';
 import { boxRound, columnAt } from './halfPlanes';
+import { tipProfile } from './profiles';
+import { ONE, OUTLINE } from './runs';
 
-// A profile is indexed by the squared distance from the centre, which is PROFILE_STEPS at the edge.
-export const PROFILE_STEPS = 1024;
-export const PROFILE_PEAK = 4095;
-const SQUARE_ONE = PROFILE_STEPS * 65536;
-const CORE_STEPS = 64;
+const SQUARE_ONE = OUTLINE * ONE;
 // Keeps the product of a profile and a peak within 31 bits.
 const MOST_PEAK_INK = 2 ** 19;
 const ROW_WORK = 16;
-
-const remember = createRecent(128);
-
-/** The density across a dab of that flow (in percent), whose solid core is that share of its radius. */
-export function tipProfile(core, flow) {
-  const coreSteps = Math.floor(core * CORE_STEPS);
-  return remember(coreSteps * 101 + flow, () => {
-    const fade = 1 - coreSteps / CORE_STEPS;
-    const scale = PROFILE_PEAK / densityOf(flow / 100);
-    const profile = new Uint16Array(PROFILE_STEPS + 2);
-    for (let step = 0; step < PROFILE_STEPS; step++) {
-      // The softer the tip, the longer its skirt, so that piled-up dabs still show no edge.
-      const alpha = smoothstep((1 - Math.sqrt(step / PROFILE_STEPS)) / fade) ** (1 + 0.6 * fade);
-      profile[step] = Math.round(scale * densityOf((alpha * flow) / 100));
-    }
-    return profile;
-  });
-}
 
 /** The squared distance is a parabola along a row, so two additions step it from pixel to pixel. */
 function addRun(ink, first, end, profile, peak, square, slope, curvature) {
@@ -50,7 +29,7 @@ export function createDabber(surface, flow, nib = { x: 1, y: 0, thickness: 1 }) 
   return (dab, hardness, weight) => {
     const { x, y, radius } = dab;
     const thin = Math.max(0.5, radius * nib.thickness);
-    const profile = tipProfile(Math.min(hardness * thin, thin - 0.5) / (thin + 0.5), flow);
+    const profile = tipProfile(thin, hardness, flow);
     const peak = Math.min(MOST_PEAK_INK, flowInk * weight) | 0;
     // The ellipse is xx·dx² + 2·xy·dx·dy + yy·dy² = 1, with half a pixel added for its edge.
     const wideTerm = 1 / ((radius + 0.5) * (radius + 0.5));
@@ -98,7 +77,7 @@ export function createSoftTip(surface, brush) {
   const hardness = brush.hardness / 100;
   const addDab = createDabber(surface, brush.flow, nib);
   // Soft dabs can lie further apart before the gaps between them show, and grain hides them too.
-  const blur = Math.max(1 - hardness, brush.grain / 100);
+  const blur = clamp01(1.2 * (1 - hardness) + brush.grain / 100);
   return {
     stamp: (state, dab, weight) => addDab(dab, hardness, weight * dab.amount * dab.load),
     closestSpacing: lerp(0.05, 0.15, blur) * (nib ? Math.sqrt(nib.thickness) : 1),

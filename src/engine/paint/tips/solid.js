@@ -1,11 +1,12 @@
 // Hard tips at full flow. A segment is one exact shape: its inside is filled, and only its edge is measured.
 import { FULL_INK, rimWidth } from '../levels';
 import { flatShape, nibOf } from './flatShape';
-import { boxRound, columnAt } from './halfPlanes';
+import { boxRound, columnAt, spanInside } from './halfPlanes';
 import { roundShape } from './roundShape';
 
 const EDGE_PIXEL_WORK = 6;
 const ROW_WORK = 30;
+const WORTH_CROPPING_RADIUS = 8;
 
 /** How far a tip reaches from its centre, in radii. */
 export const tipReach = (brush) =>
@@ -24,6 +25,10 @@ export function createSolidTip(surface, brush) {
     const most = Math.round((FULL_INK * (from.amount + to.amount)) / 2);
     const outer = shape.outline(edgeWidth / 2);
     const inner = most === FULL_INK ? shape.outline(edgeWidth / 2 - rise) : null;
+    const ahead =
+      shape.ahead && from.distance > 0 && from.radius > WORTH_CROPPING_RADIUS
+        ? [shape.ahead]
+        : null;
     const inkPerPx = most / rise;
     const inkAtEdge = (inkPerPx * edgeWidth) / 2;
 
@@ -39,9 +44,17 @@ export function createSolidTip(surface, brush) {
     surface.visit(boxRound(from, to, reach, 1), (tile, left, top, right, bottom) => {
       for (let row = top; row < bottom; row++) {
         const y = tile.top + row + 0.5;
+        let first = left;
+        let end = right;
+        if (ahead) {
+          spanInside(ahead, y, span);
+          first = columnAt(span.from, tile, left, right);
+          end = columnAt(span.to, tile, left, right);
+          if (first >= end) continue;
+        }
         outer(y, span);
-        const first = columnAt(span.from, tile, left, right);
-        const end = columnAt(span.to, tile, left, right);
+        first = columnAt(span.from, tile, first, end);
+        end = columnAt(span.to, tile, first, end);
         if (first >= end) continue;
         let filledFirst = end;
         let filledEnd = end;

@@ -3,7 +3,7 @@ import { hashOf, lerp, randomAt } from '../maths';
 import { createDabber } from './soft';
 
 // The share of its disc that one dab covers.
-const COVER_PER_DAB = 0.03;
+const COVER_PER_DAB = 0.045;
 const MOST_SPECKS = 4000;
 const FEWEST_FIRST_SPECKS = 6;
 const SPECK_WORK = 60;
