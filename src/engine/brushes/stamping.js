@@ -78,9 +78,9 @@ export function createStamping(brush, painter, seed) {
       const { last, stamped, progress } = state;
       if (!last || brush.spacing > WIDEST_JOINED_SPACING) return;
       if (progress > 0) stamp(state, last, progress * weightOf(last));
-      // One dab would not reach into the grain, so a tap is worth half a pass of the brush.
+      // One dab would not reach into the grain, so a tap is worth a whole pass of the brush.
       const shortfall = 1 - last.distance / (2 * stamped.radius);
-      if (brush.grain && shortfall > 0) stamp(state, stamped, shortfall / spacing / 2);
+      if (brush.grain && shortfall > 0) stamp(state, stamped, shortfall / spacing);
     },
   };
 }

@@ -16,8 +16,14 @@ export class Spans {
     if (row >= this.bottom) this.bottom = row + 1;
   }
 
-  include({ from, to, top, bottom }) {
-    for (let row = top; row < bottom; row++) this.add(row, from[row], to[row]);
+  include(other) {
+    const { from, to } = this;
+    for (let row = other.top; row < other.bottom; row++) {
+      if (other.from[row] < from[row]) from[row] = other.from[row];
+      if (other.to[row] > to[row]) to[row] = other.to[row];
+    }
+    this.top = Math.min(this.top, other.top);
+    this.bottom = Math.max(this.bottom, other.bottom);
   }
 
   clear() {

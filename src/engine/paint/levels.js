@@ -20,7 +20,7 @@ const remember = createRecent(12);
 export const densityOf = (alpha) => Math.min(OPAQUE_DENSITY, -Math.log(1 - alpha));
 
 /** How far in from the edge the rim of a wash reaches. */
-export const rimWidth = ({ size }) => Math.min(16, 1.2 + size * 0.11);
+export const rimWidth = ({ size }) => Math.min(16, 1.2 + size * 0.13);
 
 /** Light paint catches only the peaks of the paper, and heavier paint reaches down into its valleys. */
 function grained(cover, height, grain) {
@@ -33,7 +33,7 @@ function grained(cover, height, grain) {
 function washed(inside, pigment, wetEdge) {
   const middle = lerp(0.24, 0.52, pigment);
   const rim = lerp(0.72, 0.86, pigment);
-  return lerp(1, lerp(middle, rim, (1 - inside) ** 2.4), wetEdge);
+  return lerp(1, lerp(middle, rim, (1 - inside) ** 1.9), wetEdge);
 }
 
 function createResponse(brush, isSolid) {

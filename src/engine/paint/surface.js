@@ -40,6 +40,8 @@ export function createSurface({ width, height, readTile, prepare, results, chang
       top: row * TILE_SIZE,
       base,
       isClear: base === CLEAR,
+      // Painters add to `marked`. It passes into `dirty`, which is what must be shaded again.
+      marked: new Spans(),
       dirty: new Spans(),
       ink: null,
       colours: null,
@@ -62,6 +64,16 @@ export function createSurface({ width, height, readTile, prepare, results, chang
     }
     touched.add(tile);
     return tile;
+  }
+
+  /** Files the latest marks under the newest checkpoint. */
+  function collectMarks() {
+    const kept = checkpoints[checkpoints.length - 1];
+    for (const tile of touched) {
+      tile.dirty.include(tile.marked);
+      kept?.get(tile)?.spans.include(tile.marked);
+      tile.marked.clear();
+    }
   }
 
   return {
@@ -117,21 +129,23 @@ export function createSurface({ width, height, readTile, prepare, results, chang
 
     /** Calls `shade(tile)` to bring the result of each touched tile up to date over its `dirty` spans. */
     present(shade) {
+      collectMarks();
       for (const tile of touched) {
         if (tile.dirty.top >= tile.dirty.bottom) continue;
         shade(tile);
-        for (const kept of checkpoints) kept.get(tile)?.spans.include(tile.dirty);
         tile.dirty.clear();
       }
       touched.clear();
     },
 
     addCheckpoint() {
+      collectMarks();
       checkpoints.push(new Map());
     },
 
     /** Takes back every mark since the newest checkpoint, and removes it. */
     rollBack() {
+      collectMarks();
       for (const [tile, copy] of checkpoints.pop()) {
         for (const name of MARKED_PLANES) [tile[name], copy[name]] = [copy[name], tile[name]];
         releaseAll(copy);

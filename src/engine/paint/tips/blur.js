@@ -56,5 +56,5 @@ export function createBlurrer(surface, brush) {
     };
   }
 
-  return { begin, capShare: 1, pixelWork: 4 };
+  return { begin, capShare: 1, tightestTurn: 0.55, pixelWork: 4 };
 }

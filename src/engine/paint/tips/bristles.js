@@ -10,8 +10,8 @@ const DABS_PER_PASS = 4;
 // How much the bristles spread with the stroke's width, instead of keeping their distance.
 const SPLAY = 0.35;
 // A bristle's load is its own paint, from 0 to 255, plus the wetness of the whole brush.
-const DRIEST = 60;
-const WETTEST = 380;
+const DRIEST = 105;
+const WETTEST = 420;
 const LEAST_MARKING_LOAD = 215;
 
 const remember = createRecent(4);
@@ -49,7 +49,7 @@ export function createBristles(brush, patternSeed) {
   const firstColumn = (patternSeed & 255) * ONE;
   const firstRow = (patternSeed >> 8) & 255;
   // A brush that will run dry starts with less paint, too.
-  const fullness = 1 - 0.25 * (brush.dryOut / 100);
+  const fullness = 1 - 0.42 * (brush.dryOut / 100);
 
   function wetnessOf({ amount, load, radius }) {
     // Bristles that are squeezed to a point hold together, whatever their load.

@@ -16,17 +16,20 @@ const EASTWARDS = headingAt(0);
 /**
  * Cuts a stroke into pieces. A piece has `from` and `to` dabs, a `length`, its `heading` and the `entry`
  * heading of the piece before. One with a `cap` is a rounded end, that many radii long: negative at the
- * start. `isReversed` marks the first piece after the stroke has doubled back.
+ * start. `isReversed` marks the first piece after the stroke has doubled back, and `isTap` the two ends
+ * of a stroke that never moved.
  *
  * `painter.begin(state, piece)` returns the `paintRun` for `walkPiece`, or nothing to skip the piece.
- * The painter also gives its `pixelWork`, and the `capShare` of the radius that its ends stick out.
+ * The painter also gives its `pixelWork`, the `capShare` of the radius that its ends stick out, and its
+ * `tightestTurn`: the radians that it may turn within about half a radius before the ribbon is ended
+ * and begun again. A ribbon folds over on the inside of a turn that is tighter than its own width.
  */
 export function createRibbon(surface, painter) {
-  const { capShare } = painter;
+  const { capShare, tightestTurn = Infinity } = painter;
 
-  function paint(state, from, to, heading, cap = 0, isReversed = false) {
+  function paint(state, from, to, heading, cap = 0, flags = null) {
     const entry = cap ? heading : state.heading;
-    const piece = { from, to, length: gapBetween(from, to), heading, entry, cap, isReversed };
+    const piece = { from, to, length: gapBetween(from, to), heading, entry, cap, ...flags };
     const paintRun = painter.begin(state, piece);
     if (paintRun) walkPiece(surface, piece, painter.pixelWork, paintRun);
     state.heading = heading;
@@ -37,14 +40,24 @@ export function createRibbon(surface, painter) {
     if (!state.heading) return paint(state, dab, dab, heading, -capShare);
     const { angle } = state.heading;
     const bend = Math.atan2(Math.sin(heading.angle - angle), Math.cos(heading.angle - angle));
-    if (Math.abs(bend) > SHARPEST_BEND) {
+    state.winding += bend;
+    if (Math.abs(bend) > SHARPEST_BEND || Math.abs(state.winding) > tightestTurn) {
+      state.winding = 0;
       paint(state, dab, dab, state.heading, capShare);
-      return paint(state, dab, dab, heading, -capShare, Math.abs(bend) > Math.PI / 2);
+      return paint(state, dab, dab, heading, -capShare, {
+        isReversed: Math.abs(bend) > Math.PI / 2,
+      });
     }
     const pivots = Math.ceil(Math.abs(bend) / LARGEST_PIVOT);
     for (let pivot = 1; pivot < pivots; pivot++) {
       paint(state, dab, dab, headingAt(angle + (bend * pivot) / pivots));
     }
+  }
+
+  function paintEnds(state, dab, heading) {
+    const flags = { isTap: !heading };
+    paint(state, dab, dab, heading ?? EASTWARDS, -capShare, flags);
+    paint(state, dab, dab, heading ?? EASTWARDS, capShare, flags);
   }
 
   return {
@@ -60,6 +73,7 @@ export function createRibbon(surface, painter) {
       const heading = headingBetween(from, to);
       turnTo(state, from, heading);
       paint(state, from, to, heading);
+      state.winding *= Math.exp((-2 * gapBetween(from, to)) / to.radius);
       state.tip = to;
     },
 
@@ -67,8 +81,8 @@ export function createRibbon(surface, painter) {
     finish(state) {
       const { tip } = state;
       if (!tip) return;
-      if (!state.heading) turnTo(state, tip, EASTWARDS);
-      paint(state, tip, tip, state.heading, capShare);
+      if (state.heading) paint(state, tip, tip, state.heading, capShare);
+      else paintEnds(state, tip, null);
     },
 
     /** Stands in for the way to a nearby pen with one stretched cap. */
@@ -80,9 +94,7 @@ export function createRibbon(surface, painter) {
 
     /** A lone dab, facing the way that the stroke has come. */
     stamp(state, dab) {
-      const heading = state.stamped ? headingBetween(state.stamped, dab) : EASTWARDS;
-      paint(state, dab, dab, heading, -capShare);
-      paint(state, dab, dab, heading, capShare);
+      paintEnds(state, dab, state.stamped && headingBetween(state.stamped, dab));
     },
   };
 }

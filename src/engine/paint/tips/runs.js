@@ -91,7 +91,7 @@ export function walkPiece(surface, piece, pixelWork, paintRun) {
       run.square = (across * across + beyond * beyond) * outline + one / 2;
       run.squareStep = (2 * (across * acrossStep + beyond * beyondStep) + curve) * outline;
       run.squareCurve = 2 * curve * outline;
-      if (paintRun(tile, run)) tile.dirty.add(row, first, first + count);
+      if (paintRun(tile, run)) tile.marked.add(row, first, first + count);
       work += ROW_WORK + count * pixelWork;
     }
     surface.work += work;

@@ -103,12 +103,12 @@ function smudgeRun(colours, run, carry, middle, profile, firmness, pickUp) {
 export function createSmudger(brush) {
   const strength = brush.strength / 100;
   const middle = Math.ceil(largestRadius(brush)) + 2;
-  const trailPerWidth = 0.1 + (0.8 * strength) / (1.12 - strength);
-  const firmness = lerp(0.55, 1, strength) / PROFILE_PEAK;
+  const trailPerWidth = 0.12 + (0.5 * strength) / (1.1 - strength);
+  const firmness = lerp(0.5, 1, strength) / PROFILE_PEAK;
 
-  function begin(state, { from, to, length, cap, isReversed }) {
+  function begin(state, { from, to, length, isReversed, isTap }) {
     // A tap has no direction to drag in.
-    if (cap > 0 && to.distance === 0) return null;
+    if (isTap) return null;
     const carry = (state.carry ??= new Float64Array((2 * middle + 1) * LANE).fill(1));
     const radius = Math.max(from.radius, to.radius);
     if (isReversed) mirrorLanes(carry);
@@ -117,12 +117,10 @@ export function createSmudger(brush) {
     const trailPx = radius * trailPerWidth * (from.amount + to.amount);
     const pickUp = 1 / Math.max(EDGE_SHORTENING, trailPx);
     const profile = tipProfile(radius, brush.hardness / 100, 1);
-    // Where it lands, the brush only takes up paint.
-    const pressed = cap < 0 && from.distance === 0 ? 0 : firmness;
-    return (tile, run) => smudgeRun(tile.colours, run, carry, middle, profile, pressed, pickUp);
+    return (tile, run) => smudgeRun(tile.colours, run, carry, middle, profile, firmness, pickUp);
   }
 
-  return { begin, capShare: 0.85, pixelWork: 6 };
+  return { begin, capShare: 0.85, tightestTurn: 0.55, pixelWork: 6 };
 }
 
 /** Returns `shade(tile)`, which shows the smudged colours up to the brush's opacity. */

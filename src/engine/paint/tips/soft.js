@@ -1,6 +1,6 @@
 // Soft or faint tips, round or elliptical. Each dab adds its density to the ink.
 import { FULL_INK, INK_PER_DENSITY, densityOf } from '../levels';
-import { clamp01, lerp } from '../maths';
+import { lerp } from '../maths';
 import { nibOf } from './flatShape';
 import { boxRound, columnAt } from './halfPlanes';
 import { tipProfile } from './profiles';
@@ -64,7 +64,7 @@ export function createDabber(surface, flow, nib = { x: 1, y: 0, thickness: 1 }) 
           slope,
           curvature,
         );
-        tile.dirty.add(row, first, end);
+        tile.marked.add(row, first, end);
         work += ROW_WORK + end - first;
       }
       surface.work += work;
@@ -77,9 +77,9 @@ export function createSoftTip(surface, brush) {
   const hardness = brush.hardness / 100;
   const addDab = createDabber(surface, brush.flow, nib);
   // Soft dabs can lie further apart before the gaps between them show, and grain hides them too.
-  const blur = clamp01(1.2 * (1 - hardness) + brush.grain / 100);
+  const share = Math.min(0.2, lerp(0.05, 0.17, 1 - hardness) + (0.3 * brush.grain) / 100);
   return {
     stamp: (state, dab, weight) => addDab(dab, hardness, weight * dab.amount * dab.load),
-    closestSpacing: lerp(0.05, 0.15, blur) * (nib ? Math.sqrt(nib.thickness) : 1),
+    closestSpacing: share * (nib ? Math.sqrt(nib.thickness) : 1),
   };
 }

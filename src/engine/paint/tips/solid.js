@@ -66,7 +66,7 @@ export function createSolidTip(surface, brush) {
           measure(tile, row << 8, y, filledEnd, end);
         }
         measure(tile, row << 8, y, first, filledFirst);
-        tile.dirty.add(row, first, end);
+        tile.marked.add(row, first, end);
         const filled = filledEnd - filledFirst;
         surface.work += ROW_WORK + (end - first - filled) * EDGE_PIXEL_WORK + (filled >> 1);
       }
