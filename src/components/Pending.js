@@ -6,13 +6,13 @@ import { spacing } from '../constants/theme';
 import { selectIsOnline } from '../store/account/selectors';
 import { EmptyState } from './EmptyState';
 
-/** `remote` comes from useRemoteList or useRemoteRecord. `name` says what a record was. */
-export function Pending({ remote: { record, error, refresh }, name }) {
+/** `remote` comes from a useRemote hook or useThunkResult. `name` says what a record was. */
+export function Pending({ remote: { record, error, refresh }, name, needsServer = true }) {
   const isOnline = useSelector(selectIsOnline);
   if (record === null) {
     return <EmptyState icon="eye-off-outline" title={`This ${name} is no longer available`} />;
   }
-  if (!isOnline) {
+  if (needsServer && !isOnline) {
     return (
       <EmptyState
         icon="cloud-offline-outline"

@@ -30,4 +30,8 @@ export const VISIBILITY_LOOKS = {
   private: { label: 'Private', icon: 'lock-closed-outline', hint: 'Only you can see it.' },
 };
 
-export const HIDDEN_LOOK = { label: 'Hidden by a moderator', icon: 'eye-off-outline' };
+export const HIDDEN_LOOK = {
+  label: 'Hidden by a moderator',
+  icon: 'eye-off-outline',
+  hint: VISIBILITY_LOOKS.private.hint,
+};

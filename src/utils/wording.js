@@ -1,4 +1,4 @@
-// Counts and times in the words that lists and details show.
+// Counts, times and titles in the words that lists and details show.
 
 const MINUTE_MS = 60 * 1000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -30,3 +30,6 @@ export function timeLeft({ state, endsAt }, nowMs = Date.now()) {
   if (leftMs <= 0) return `Until ${dayOf(endsAt)}`;
   return leftMs < 2 * WEEK_MS ? `${spanOf(leftMs)} left` : `Until ${dayOf(endsAt)}`;
 }
+
+/** A thread outlives its author's account, but its title does not. */
+export const threadTitle = ({ title }) => title || 'Thread by a deleted account';
