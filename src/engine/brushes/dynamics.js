@@ -43,7 +43,7 @@ export function createDynamics(brush) {
   const exponent = 2 ** (brush.pressureCurve / 50 - 1);
   const speedEffect = brush.speed / 100;
   const taperAt = createTaper(brush);
-  const dryingPerPx = brush.dryOut / 100 / (400 + 4 * brush.size);
+  const dryingPerPx = brush.dryOut / 100 / (500 + brush.size);
 
   return (point, hasPressure, strokeLength) => {
     const { x, y, distance, timeMs, speed, lean } = point;

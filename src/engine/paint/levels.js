@@ -20,7 +20,7 @@ const remember = createRecent(12);
 export const densityOf = (alpha) => Math.min(OPAQUE_DENSITY, -Math.log(1 - alpha));
 
 /** How far in from the edge the rim of a wash reaches. */
-export const rimWidth = ({ size }) => Math.min(16, 1.2 + size * 0.13);
+export const rimWidth = ({ size }) => Math.min(16, 2.2 + size * 0.12, 1 + size * 0.3);
 
 /** Light paint catches only the peaks of the paper, and heavier paint reaches down into its valleys. */
 function grained(cover, height, grain) {
@@ -40,6 +40,8 @@ function createResponse(brush, isSolid) {
   const grain = brush.grain / 100;
   const wetEdge = brush.wetEdge / 100;
   const rim = rimWidth(brush);
+  // The rim is at its densest until this far in, so that a whole pixel of it always shows.
+  const crest = Math.min(1.7, rim / 2);
   // Paint that flows slowly has no wet edge to speak of: it is all middle.
   const rimless = isSolid ? 0 : 1 - brush.flow / 100;
 
@@ -51,7 +53,7 @@ function createResponse(brush, isSolid) {
       const shortfall = 0.3 * wetEdge * (1 - texture) * clamp01(rim / 4 - 0.4);
       const depth = (ink - shortfall) * rim;
       cover = clamp01(depth);
-      inside = clamp01((depth - 1) / (rim * (1 - shortfall) - 1));
+      inside = clamp01((depth - crest) / (rim * (1 - shortfall) - crest));
     }
     if (grain)
       cover = grained(isSolid ? cover * (1 - 0.5 * grain) : cover, texture, Math.sqrt(grain));

@@ -71,14 +71,14 @@ export const reachOf = (brush) =>
 /**
  * `start()` makes the state of a stroke, `follow(state, dab)` paints up to a dab and `finish(state)` paints
  * the end. `sketchTo(state, dab)` is a cheap stand-in for both. `present()` then brings the results up to
- * date. `seed` varies scatter and spray, and `patternSeed` the bristles and the mottle of a wash.
+ * date. `seed` varies spray, and `patternSeed` scatter, bristles and the mottle of a wash.
  */
 export function createMedium({ brush, colour: hex, alphaLock, seed, patternSeed, ...layer }) {
   const colour = opaquePixel(hex);
   const surface = createSurface({ ...layer, prepare: planesFor(brush) });
   const tip = tipFor(surface, brush, colour, seed, patternSeed);
   const isSwept = tip.sweep && brush.spacing <= WIDEST_SWEPT_SPACING && !brush.scatter;
-  const layout = isSwept ? createSweeping(tip) : createStamping(brush, tip, seed);
+  const layout = isSwept ? createSweeping(tip) : createStamping(brush, tip, patternSeed);
   const shade = drags(brush)
     ? createSmudgeShading(surface, brush, alphaLock)
     : createShading({

@@ -67,9 +67,9 @@ export function paperTooth(grainSize) {
   const cells = Math.round(TILE_SIZE / lerp(1.2, 6, grainSize / 100));
   return remember(`tooth ${cells}`, () =>
     noise(1, [
-      { across: cells, down: Math.round(cells * 0.83), weight: 0.45 },
+      { across: cells, down: Math.round(cells * 0.83), weight: 0.5 },
       { across: Math.round(cells * 0.41), down: Math.round(cells * 0.45), weight: 0.17 },
-      { across: TILE_SIZE, down: TILE_SIZE, weight: 0.38 },
+      { across: TILE_SIZE, down: TILE_SIZE, weight: 0.33 },
     ]),
   );
 }
