@@ -1,5 +1,5 @@
 // Asks a question that needs an answer before anything else happens.
-import { ScrollView, StyleSheet, Text } from 'react-native';
+import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { radii, sizes, spacing, text } from '../constants/theme';
 import { Overlay } from './Overlay';
@@ -27,16 +27,15 @@ export function ConfirmDialog({
           {message ? <Text style={text.body}>{message}</Text> : null}
           {children}
         </ScrollView>
-        <Dialog.Actions style={styles.actions}>
+        <View style={styles.actions}>
           <PillButton variant="text" label={cancelLabel} onPress={onCancel} />
           <PillButton
             variant={destructive ? 'danger' : 'primary'}
             label={confirmLabel}
             loading={loading}
-            compact={false}
             onPress={onConfirm}
           />
-        </Dialog.Actions>
+        </View>
       </Dialog>
     </Overlay>
   );
@@ -51,5 +50,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
-  actions: { flexWrap: 'wrap', rowGap: spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    padding: spacing.lg,
+    paddingTop: spacing.sm,
+  },
 });
