@@ -3,9 +3,8 @@ const { createHash } = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
 const { precompress } = require('./support/precompress');
-const { EXPO_ENV, ROOT, runScript, runTool, say } = require('./support/project');
+const { EXPO_ENV, ROOT, WEB_DIR, runScript, runTool, say } = require('./support/project');
 
-const WEB_DIR = path.join(ROOT, 'dist');
 const STAMP_NAME = '.sources';
 
 const SOURCES = [
@@ -40,11 +39,10 @@ function hashSources() {
   return hash.digest('hex');
 }
 
-/** Resolves to the folder that holds the build. */
 async function buildWeb() {
   const stamp = hashSources();
   const stampFile = path.join(WEB_DIR, STAMP_NAME);
-  if (fs.existsSync(stampFile) && fs.readFileSync(stampFile, 'utf8') === stamp) return WEB_DIR;
+  if (fs.existsSync(stampFile) && fs.readFileSync(stampFile, 'utf8') === stamp) return;
 
   say('Building the web app. The first build takes a minute or two.');
   // It is built aside, so that a failed build leaves the last good one in place.
@@ -64,9 +62,8 @@ async function buildWeb() {
   } finally {
     fs.rmSync(staging, { recursive: true, force: true });
   }
-  return WEB_DIR;
 }
 
-module.exports = { WEB_DIR, buildWeb };
+module.exports = { buildWeb };
 
 if (require.main === module) runScript(buildWeb);

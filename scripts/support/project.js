@@ -3,6 +3,7 @@ const { spawnSync } = require('node:child_process');
 const path = require('node:path');
 
 const ROOT = path.resolve(__dirname, '../..');
+const WEB_DIR = path.join(ROOT, 'dist');
 
 // Expo's command line works without an account or a network this way.
 const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
@@ -42,4 +43,4 @@ async function runScript(work) {
   }
 }
 
-module.exports = { ROOT, EXPO_ENV, say, runProgram, commandFile, runTool, runScript };
+module.exports = { ROOT, WEB_DIR, EXPO_ENV, say, runProgram, commandFile, runTool, runScript };

@@ -71,7 +71,7 @@ export function LabelledSlider({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { ...text.label, flex: 1 },
-  inlineName: { ...text.label, minWidth: 56 },
+  inlineName: { ...text.label, minWidth: 76 },
   inlineTrack: { flex: 1 },
   value: {
     ...text.small,
