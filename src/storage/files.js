@@ -72,9 +72,10 @@ export async function removeFiles(paths) {
   }
 }
 
-export async function removeFolder(path) {
+// `unless` sees the names in the folder, and nothing is written between its answer and the removal.
+export async function removeFolder(path, { unless } = {}) {
   const folder = folderAt(path);
-  if (folder.exists) folder.delete();
+  if (folder.exists && !unless?.(folder.list().map(nameOf))) folder.delete();
 }
 
 // An address that <Image> can show, or null for a missing file.

@@ -40,15 +40,17 @@ export async function writeNewFile(path, content) {
   return true;
 }
 
-export const listFiles = async (path) =>
+const namesIn = (path) =>
   ifPresent(path, (location) => fs.readdirSync(location).map(fromDiskName), []);
+
+export const listFiles = async (path) => namesIn(path);
 
 export async function removeFiles(paths) {
   paths.forEach((path) => fs.rmSync(locate(path), { force: true }));
 }
 
-export async function removeFolder(path) {
-  fs.rmSync(locate(path), { recursive: true, force: true });
+export async function removeFolder(path, { unless } = {}) {
+  if (!unless?.(namesIn(path))) fs.rmSync(locate(path), { recursive: true, force: true });
 }
 
 export const imageUri = async (path) =>

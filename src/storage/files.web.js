@@ -63,8 +63,7 @@ export function writeNewFile(path, content) {
 }
 
 // Reads keys in batches and jumps over each subfolder, so the cost follows the names returned.
-export async function listFiles(path) {
-  const { store } = (await database()).transaction(STORE);
+async function namesIn(store, path) {
   const names = new Set();
   let from = `${path}/`;
   for (;;) {
@@ -81,14 +80,17 @@ export async function listFiles(path) {
   }
 }
 
+export const listFiles = async (path) => namesIn((await database()).transaction(STORE).store, path);
+
 export async function removeFiles(paths) {
   if (paths.length) await change((store) => Promise.all(paths.map((path) => store.delete(path))));
 }
 
-export async function removeFolder(path) {
-  await change((store) =>
-    store.delete(IDBKeyRange.bound(`${path}/`, pastFolder(path), false, true)),
-  );
+export async function removeFolder(path, { unless } = {}) {
+  await change(async (store) => {
+    if (unless?.(await namesIn(store, path))) return;
+    await store.delete(IDBKeyRange.bound(`${path}/`, pastFolder(path), false, true));
+  });
 }
 
 // A data URI, since an object URL would need an owner to revoke it.

@@ -1,6 +1,6 @@
 // Makes a save real by adding its manifest: to the draft's own folder, or to a copy of it.
 import { removeFolder, writeNewFile } from '../files';
-import { manifestPath, readFolder, survey } from './folder';
+import { manifestPath, readFolder, removeManifests, survey } from './folder';
 import { MISSING_TILE_MESSAGE } from './format';
 import { takeLease } from './opening';
 
@@ -11,8 +11,10 @@ export async function commitInPlace(folder, { stamp, lease }, manifestText) {
   if (before.stamp !== stamp || !isStillLeased) return null;
   const version = (before.versions[0] ?? 0) + 1;
   if (!(await writeNewFile(manifestPath(folder, version), manifestText))) return null;
+  const [newest] = (await survey(folder)).versions;
   // The number is also free when another tab has since used it and moved on.
-  return (await survey(folder)).versions[0] === version ? version : null;
+  if (newest > version) await removeManifests(folder, [version]);
+  return newest === version ? version : null;
 }
 
 // Copies all that a session may load, its undo tiles included. Resolves to the copy's parts, leased.

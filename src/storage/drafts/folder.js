@@ -1,5 +1,5 @@
 // One draft's folder: the names of its files, and reading its saves and leases.
-import { listFiles, readTextFile, removeFiles } from '../files';
+import { listFiles, readTextFile, removeFiles, removeFolder } from '../files';
 import { parseJson } from '../parseJson';
 import { FORMAT, isContents, isId, isManifest, tileIdsOf } from './format';
 import { isRunAlive } from './runs';
@@ -27,12 +27,11 @@ export const listParts = async (folder, kind) =>
 export const leasePath = (folder, { run, sessionId, contentsId }) =>
   `${folder}/lease.${run}.${sessionId}.${contentsId ?? 'none'}`;
 
-// One listing shows manifests and leases as they were at one moment.
-export async function survey(folder) {
+function readNames(folder, names) {
   const versions = [];
   const liveLeases = [];
   const deadLeases = [];
-  for (const name of await listFiles(folder)) {
+  for (const name of names) {
     const [kind, run, sessionId, contentsId] = name.split('.');
     if (/^manifest\.[1-9]\d{0,14}$/.test(name)) versions.push(Number(run));
     if (kind !== 'lease') continue;
@@ -45,10 +44,24 @@ export async function survey(folder) {
   return { versions: versions.sort((a, b) => b - a), liveLeases, deadLeases };
 }
 
+// One listing shows manifests and leases as they were at one moment.
+export const survey = async (folder) => readNames(folder, await listFiles(folder));
+
+export const isInUse = ({ versions, liveLeases }) => versions.length > 0 || liveLeases.length > 0;
+
+// A session that stores the same id again at this very moment keeps the folder.
+export const removeUnusedFolder = (folder) =>
+  removeFolder(folder, { unless: (names) => isInUse(readNames(folder, names)) });
+
 // The oldest go first, so that a kill never brings an earlier save back.
+export const removeManifests = (folder, newestFirst) =>
+  removeFiles(newestFirst.map((version) => manifestPath(folder, version)).reverse());
+
+// The newest always stays: the draft may have been deleted and stored again, numbered from 1.
 export async function removeManifestsBelow(folder, kept) {
-  const older = (await survey(folder)).versions.filter((version) => version < kept).reverse();
-  await removeFiles(older.map((version) => manifestPath(folder, version)));
+  const [, ...older] = (await survey(folder)).versions;
+  const superseded = older.filter((version) => version < kept);
+  await removeManifests(folder, superseded);
 }
 
 // A survey with the whole manifests, newest first. `stamp` changes with any commit or deletion.

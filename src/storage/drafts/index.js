@@ -1,14 +1,7 @@
 // The stored drafts of one scope (a guest or an account): list, open, copy, move and delete.
 import { newId } from '../../utils/newId';
 import { imageUri, listFiles } from '../files';
-import {
-  draftFolder,
-  partPath,
-  readFolder,
-  removeManifestsBelow,
-  scopeFolder,
-  survey,
-} from './folder';
+import { draftFolder, partPath, readFolder, removeManifests, scopeFolder, survey } from './folder';
 import { isId, PROBLEM_MESSAGES } from './format';
 import { openDraft } from './session';
 import { tidyFolder } from './sweep';
@@ -54,7 +47,7 @@ export const isDraftOpen = async (scope, id) =>
 // The draft is gone with its manifests. Its parts go when nobody has it open.
 export async function deleteDraft(scope, id) {
   const folder = draftFolder(scope, id);
-  await removeManifestsBelow(folder, Infinity);
+  await removeManifests(folder, (await survey(folder)).versions);
   await tidyFolder(folder);
 }
 

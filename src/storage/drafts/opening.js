@@ -4,10 +4,18 @@ import { leasePath, listParts, readFolder, readWholeSave } from './folder';
 import { PROBLEM_MESSAGES } from './format';
 import { createParts } from './parts';
 import { currentRun } from './runs';
+import { tidyFolder } from './sweep';
 
 const problemError = (problem) => Object.assign(new Error(PROBLEM_MESSAGES[problem]), { problem });
 
 export const takeLease = (folder, lease) => writeNewFile(leasePath(folder, lease), '');
+
+// Someone may have kept parts for this lease alone. A dead lease in its place has them swept.
+async function withdraw(folder, lease) {
+  await removeFiles([leasePath(folder, lease)]);
+  await takeLease(folder, { ...lease, run: 'withdrawn' }).catch(() => {});
+  await tidyFolder(folder);
+}
 
 async function partsOfSave(folder, { manifest, tileIds }) {
   const rawIds = new Set(await listParts(folder, 'raw'));
@@ -31,7 +39,7 @@ export async function openNewest(folder, sessionId) {
 
   // Whoever commits or deletes after this second look sees the lease.
   if ((await readFolder(folder)).stamp !== stamp) {
-    await removeFiles([leasePath(folder, lease)]);
+    if (isLeased) await withdraw(folder, lease);
     return openNewest(folder, sessionId);
   }
   if (!save) throw problemError('damaged');

@@ -3,14 +3,7 @@ import { newId } from '../../utils/newId';
 import { removeFiles } from '../files';
 import { createTurns } from '../inTurn';
 import { commitInPlace, commitToCopy } from './committing';
-import {
-  draftFolder,
-  leasePath,
-  readFolder,
-  removeManifestsBelow,
-  stampOf,
-  survey,
-} from './folder';
+import { draftFolder, leasePath, removeManifestsBelow, stampOf, survey } from './folder';
 import { FORMAT, isContents, isManifest, MISSING_TILE_MESSAGE, tileIdsOf } from './format';
 import { openNewest, takeLease } from './opening';
 import { findNeeded, tidyFolder } from './sweep';
@@ -65,11 +58,12 @@ export async function openDraft(scope, draftId) {
     const version = (save?.manifest.version ?? 0) + 1;
     parts = await commitToCopy(draftFolder(scope, id), { parts, lease }, { ...pending, version });
     session.id = id;
+    await removeManifestsBelow(left.folder, version - 1).catch(ignore);
     await leave(left).catch(ignore);
     return version;
   }
 
-  async function commit({ title, challenge, thumbnail, ...contents }, mayFork) {
+  async function commit({ title, challenge, thumbnail, updatedAt, ...contents }, mayFork) {
     const manifest = {
       format: FORMAT,
       contentsId: newPartId(),
@@ -78,7 +72,7 @@ export async function openDraft(scope, draftId) {
       challenge: challenge ?? null,
       width: contents.artwork?.width,
       height: contents.artwork?.height,
-      updatedAt: new Date().toISOString(),
+      updatedAt: updatedAt ?? new Date().toISOString(),
     };
     // Never replace a save that opens with one that would not.
     if (!isContents(contents) || !isManifest(manifest))
@@ -105,9 +99,7 @@ export async function openDraft(scope, draftId) {
     const hasFiles = isLeased && !isClosed;
     isClosed = true;
     if (!hasFiles) return;
-    if (previousSave && (await readFolder(parts.folder)).stamp === stamp) {
-      await removeManifestsBelow(parts.folder, save.manifest.version);
-    }
+    if (previousSave) await removeManifestsBelow(parts.folder, save.manifest.version);
     await leave(parts);
   }
 

@@ -27,8 +27,10 @@ jest.mock('../files', () => {
       for (let turns = mockDelays?.next().value ?? 0; turns > 0; turns--) await null;
       return call(...parameters);
     };
-  const calls = Object.entries(jest.requireActual('../files'));
-  return Object.fromEntries(calls.map(([name, call]) => [name, delayed(call)]));
+  // Replay's twin of the module works on the same disk, and is many times quicker here.
+  const calls = jest.requireActual('../files.node');
+  calls.setRoot(require('../../../tests/support/phone/disk').documentFolder);
+  return Object.fromEntries(Object.entries(calls).map(([name, call]) => [name, delayed(call)]));
 });
 
 const START = { '0,0': 'sky', '1,0': 'sea' };

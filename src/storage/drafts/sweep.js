@@ -1,6 +1,7 @@
 // Decides which of a draft's files nobody needs any more, and clears up after dead sessions.
-import { removeFiles, removeFolder } from '../files';
+import { removeFiles } from '../files';
 import {
+  isInUse,
   listParts,
   PART_KINDS,
   partPath,
@@ -8,6 +9,7 @@ import {
   readFolder,
   readWholeSave,
   removeManifestsBelow,
+  removeUnusedFolder,
   survey,
 } from './folder';
 import { tileIdsOf } from './format';
@@ -45,9 +47,11 @@ export async function findNeeded(folder, { sessionId, knownSaves = [] } = {}) {
 // Removes a deleted draft that nobody has open. After a dead session, and only then, it lists every
 // part to find those that the session left.
 export async function tidyFolder(folder) {
-  const { versions, manifests, liveLeases, deadLeases, isNewer } = await readFolder(folder);
-  if (!versions.length && !liveLeases.length) return removeFolder(folder);
-  if (!deadLeases.length || isNewer) return undefined;
+  const found = await survey(folder);
+  if (!isInUse(found)) return removeUnusedFolder(folder);
+  if (!found.deadLeases.length) return undefined;
+  const { manifests, deadLeases, isNewer } = await readFolder(folder);
+  if (isNewer) return undefined;
 
   const newest = await readWholeSave(folder, manifests);
   if (newest) await removeManifestsBelow(folder, newest.manifest.version);
