@@ -20,8 +20,7 @@ const LAYERS = [
   ['rules'],
 ];
 
-const screensFolder = path.join(__dirname, 'src/screens');
-const screens = fs.existsSync(screensFolder) ? fs.readdirSync(screensFolder) : [];
+const screens = fs.readdirSync(path.join(__dirname, 'src/screens'));
 
 const zones = [
   ...LAYERS.slice(1).map((target, row) => ({

@@ -20,9 +20,7 @@ const ICON_OF_TAB = {
   Forum: 'chatbubbles-outline',
 };
 
-const tabs = Object.keys(ICON_OF_TAB).flatMap((name) =>
-  routes.filter((route) => route.tab && route.name === name),
-);
+const tabs = Object.keys(ICON_OF_TAB).map((name) => routes.find((route) => route.name === name));
 
 export function Tabs() {
   const { bottom } = useSafeAreaInsets();
@@ -48,7 +46,7 @@ export function Tabs() {
 
   return (
     <Tab.Navigator
-      initialRouteName={isSignedIn && tabs[0].name === 'Feed' ? 'Feed' : 'Drafts'}
+      initialRouteName={isSignedIn ? 'Feed' : 'Drafts'}
       backBehavior="initialRoute"
       screenOptions={screenOptions}
     >
