@@ -34,7 +34,7 @@ function NoDrafts({ status, onNew, onRetry }) {
     <EmptyState
       icon="brush-outline"
       title="Start your first drawing"
-      hint="It is saved as you draw, and waits for you here."
+      hint="It is saved here as you draw."
       actionLabel="New"
       onAction={onNew}
     />
