@@ -36,7 +36,7 @@ function mysqlConfig(uri) {
     connection.query('SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED', done);
   return {
     client: 'mysql2',
-    connection: { uri, charset: 'utf8mb4_bin' },
+    connection: { uri, charset: 'utf8mb4' },
     pool: { min: 0, max: 10, afterCreate },
   };
 }
