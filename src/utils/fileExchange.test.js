@@ -1,0 +1,102 @@
+// The phone's side of picking photos and files and of sharing, against stand-ins for its pickers.
+import fs from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { shareAsync } from 'expo-sharing';
+import fc from 'fast-check';
+import { cacheFolder, wipeDisk } from '../../tests/support/phone/disk';
+import { pickPhoto } from './photos';
+import { pickFile } from './pickFile';
+import { safeFileName } from './safeFileName';
+import { shareFile } from './shareFile';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() } }));
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: jest.fn(),
+  requestMediaLibraryPermissionsAsync: jest.fn(),
+}));
+
+beforeEach(() => {
+  wipeDisk();
+  jest.resetAllMocks();
+  requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
+});
+
+function cached(content) {
+  const file = new File(Paths.cache, 'picked');
+  file.write(content);
+  return file.uri;
+}
+
+// Its saved file spells out the size and format that were asked for.
+function manipulatorOf(firstSize) {
+  let size = firstSize;
+  const context = {
+    release: () => {},
+    resize(wanted) {
+      size = wanted;
+      return context;
+    },
+    renderAsync: async () => ({
+      ...size,
+      release: () => {},
+      saveAsync: async ({ format }) => ({ uri: cached(`${size.width}×${size.height} ${format}`) }),
+    }),
+  };
+  return context;
+}
+
+test.each([
+  ['image/heic', { width: 6048, height: 8064 }, '3072×4096 jpeg'],
+  ['image/png', { width: 800, height: 600 }, '800×600 png'],
+  [undefined, { width: 9000, height: 1 }, '4096×1 png'],
+])(
+  'a library photo of type %s is encoded again within the limit',
+  async (mimeType, size, saved) => {
+    launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///photo', mimeType }] });
+    ImageManipulator.manipulate.mockReturnValue(manipulatorOf(size));
+    expect(Buffer.from((await pickPhoto()).bytes).toString()).toBe(saved);
+    expect(fs.readdirSync(cacheFolder)).toEqual([]);
+  },
+);
+
+test('a cancelled pick and denied access give no photo', async () => {
+  launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+  expect(await pickPhoto()).toEqual({ cancelled: true });
+  requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
+  expect(await pickPhoto()).toEqual({ denied: expect.stringContaining('Settings') });
+  expect(launchImageLibraryAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a picked file is read only within the limit, and its copy goes', async () => {
+  getDocumentAsync.mockImplementation(async () => ({ assets: [{ uri: cached('ab'), name: 'n' }] }));
+  expect(await pickFile({ maxBytes: 2 })).toEqual({ name: 'n', bytes: Uint8Array.of(97, 98) });
+  expect(await pickFile({ maxBytes: 1 })).toEqual({ tooLarge: true });
+  expect(fs.readdirSync(cacheFolder)).toEqual([]);
+});
+
+test.each([
+  ['Cat at dusk', 'Cat at dusk.png'],
+  ['../../夕焼け: "v2"?', '夕焼け v2.png'],
+  [null, 'Drawing.png'],
+  ['🎨', 'Drawing.png'],
+  ['CON', 'Drawing CON.png'],
+])('the title %p is exported as %p', (title, name) => {
+  expect(safeFileName(title, 'png')).toBe(name);
+});
+
+test('any title can be shared, and only the last export stays', () =>
+  fc.assert(
+    fc.asyncProperty(fc.string({ unit: 'binary', maxLength: 300, size: 'max' }), async (title) => {
+      const name = safeFileName(title, 'ora');
+      await shareFile({ name, bytes: Uint8Array.of(1, 2), mimeType: 'image/openraster' });
+      expect([...fs.readFileSync(fileURLToPath(shareAsync.mock.lastCall[0]))]).toEqual([1, 2]);
+      expect(fs.readdirSync(`${cacheFolder}/exports`)).toEqual([name]);
+    }),
+    { seed: 5, numRuns: 40 },
+  ));
