@@ -1,3 +1,3 @@
 // The built-in brushes, and pictures of what a brush paints.
 export { PRESETS, presetNamed, toolOfBrush } from './presets';
-export { renderBrushPreview } from './preview';
+export { renderBrushPreview, warmUpBrush } from './preview';

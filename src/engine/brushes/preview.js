@@ -1,6 +1,7 @@
 // Paints a sample stroke with the real engine, for the Brush Panel's list.
 import { createStroke } from '../paint';
 import { TILE_SIZE, tileKey } from '../tiles/grid';
+import { toolOfBrush } from './presets';
 
 const SAMPLE_COUNT = 48;
 const SAMPLE_GAP_MS = 10;
@@ -50,18 +51,14 @@ function joinTiles(tileAt, width, height) {
   return pixels;
 }
 
-/** A PNG data URI of `width` by `height` pixels. A brush too large for the picture is shown smaller. */
-export function renderBrushPreview(graphics, { brush, colour, ...picture }) {
-  const { Skia, AlphaType, ColorType } = graphics;
-  const width = Math.round(picture.width);
-  const height = Math.round(picture.height);
+/** The pixels of a sample stroke. A brush too large for the picture is shown smaller. */
+function paintSample(brush, colour, width, height) {
   const size = Math.min(brush.size, Math.round(height / 2));
-  const ground = brush.kind === 'eraser' || brush.kind === 'smudge' ? stripedTile() : undefined;
+  const ground = toolOfBrush(brush) === 'brush' ? undefined : stripedTile();
   const stroke = createStroke({
     brush: { ...brush, size },
     colour,
     pointer: 'pen',
-    seed: 1,
     width,
     height,
     readTile: () => ground,
@@ -69,10 +66,31 @@ export function renderBrushPreview(graphics, { brush, colour, ...picture }) {
   stroke.add(wave(width, height, size));
   stroke.end();
   while (stroke.advance(SAMPLE_COUNT * SAMPLE_GAP_MS));
+  return joinTiles((key) => stroke.tiles.get(key) ?? ground, width, height);
+}
 
-  const data = Skia.Data.fromBytes(
-    joinTiles((key) => stroke.tiles.get(key) ?? ground, width, height),
-  );
+/** Makes a brush's paper and tables ahead of time, so that its first stroke does not stall on them. */
+export function warmUpBrush(brush) {
+  const stroke = createStroke({
+    brush,
+    colour: '#000000',
+    pointer: 'pen',
+    width: 1,
+    height: 1,
+    readTile: () => undefined,
+  });
+  stroke.add([{ x: 0, y: 0, pressure: 1, timeMs: 0 }]);
+  stroke.end();
+  while (stroke.advance(0));
+}
+
+/** A PNG data URI of `width` by `height` pixels. */
+export function renderBrushPreview(graphics, { brush, colour, ...picture }) {
+  const width = Math.round(picture.width);
+  const height = Math.round(picture.height);
+  const pixels = paintSample(brush, colour, width, height);
+  const { Skia, AlphaType, ColorType } = graphics;
+  const data = Skia.Data.fromBytes(pixels);
   const format = { width, height, alphaType: AlphaType.Premul, colorType: ColorType.RGBA_8888 };
   const image = Skia.Image.MakeImage(format, data, width * 4);
   const uri = `data:image/png;base64,${image.encodeToBase64()}`;

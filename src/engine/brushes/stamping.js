@@ -7,6 +7,7 @@ const NARROWEST_SPACED_PX = 2.5;
 const HELD_STEP_MS = 32;
 const FULL_BUILD_UP_PER_MS = 0.06;
 const WIDEST_JOINED_SPACING = 25;
+const SKETCHED_SPACING = 0.3;
 
 function dabBetween(from, to, t) {
   return {
@@ -25,12 +26,16 @@ function dabBetween(from, to, t) {
  * stands for: those closer than `painter.closestSpacing` of their width are merged.
  */
 export function createStamping(brush, painter, seed) {
-  const spacing = brush.spacing / 100;
-  const stepShare = Math.max(spacing, painter.closestSpacing);
+  const spacedWidth = painter.spacedWidth ?? 1;
+  const spacing = (spacedWidth * brush.spacing) / 100;
+  const stepShare = Math.max(spacing, spacedWidth * painter.closestSpacing);
   const buildUpPerMs = (FULL_BUILD_UP_PER_MS * brush.buildUp) / 100;
 
-  const stepOf = ({ radius }) => Math.max(SHORTEST_STEP_PX, stepShare * 2 * radius);
-  const weightOf = (dab) => stepOf(dab) / (spacing * Math.max(NARROWEST_SPACED_PX, 2 * dab.radius));
+  const sketchedShare = Math.max(stepShare, spacedWidth * SKETCHED_SPACING);
+  const stepOf = ({ isSketch }, { radius }) =>
+    Math.max(SHORTEST_STEP_PX, (isSketch ? sketchedShare : stepShare) * 2 * radius);
+  const weightOf = (state, dab) =>
+    stepOf(state, dab) / (spacing * Math.max(NARROWEST_SPACED_PX, 2 * dab.radius));
 
   function scattered(dab, index) {
     const offset = (brush.scatter / 50) * dab.radius * randomAt(seed, 2 * index);
@@ -47,7 +52,7 @@ export function createStamping(brush, painter, seed) {
 
   /** A pen that presses harder where it landed makes its first dab grow. */
   const hasSwollen = ({ stamped }, dab) =>
-    dab.distance < stepOf(stamped) &&
+    dab.distance < SHORTEST_STEP_PX + stepShare * 2 * stamped.radius &&
     (dab.radius > 1.25 * stamped.radius + 0.25 || dab.amount > 1.25 * stamped.amount + 0.05);
 
   return {
@@ -58,11 +63,12 @@ export function createStamping(brush, painter, seed) {
       state.last = dab;
       if (!last) return stamp(state, dab, 1);
 
-      const steps = (2 * (dab.distance - last.distance)) / (stepOf(last) + stepOf(dab));
+      const steps =
+        (2 * (dab.distance - last.distance)) / (stepOf(state, last) + stepOf(state, dab));
       let next = 1 - state.progress;
       for (; next <= steps; next++) {
         const placed = dabBetween(last, dab, next / steps);
-        stamp(state, placed, weightOf(placed));
+        stamp(state, placed, weightOf(state, placed));
       }
       state.progress = 1 - (next - steps);
 
@@ -77,7 +83,7 @@ export function createStamping(brush, painter, seed) {
     finish(state) {
       const { last, stamped, progress } = state;
       if (!last || brush.spacing > WIDEST_JOINED_SPACING) return;
-      if (progress > 0) stamp(state, last, progress * weightOf(last));
+      if (progress > 0) stamp(state, last, progress * weightOf(state, last));
       // One dab would not reach into the grain, so a tap is worth a whole pass of the brush.
       const shortfall = 1 - last.distance / (2 * stamped.radius);
       if (brush.grain && shortfall > 0) stamp(state, stamped, shortfall / spacing);

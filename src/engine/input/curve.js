@@ -1,6 +1,6 @@
-// Joins knots with a smooth curve, as points that lie about two pixels apart.
+// Joins knots with a smooth curve, as points that lie a few pixels apart.
 
-const POINT_GAP_PX = 2;
+const WIDEST_POINT_GAP_PX = 8;
 // A turn of up to 60° between samples is a curve, one of 90° or more is a corner.
 const CURVE_COSINE = 0.5;
 // A neighbouring step this much shorter is mostly jitter, and says little about direction.
@@ -54,7 +54,8 @@ function addStep(points, before, from, to, after) {
   const exit = after && tangentBetween(chord, chordOf(to, after));
   const start = entry ?? mirrored(exit ?? chord, chord);
   const end = exit ?? mirrored(start, chord);
-  const count = Math.ceil(chord.length / POINT_GAP_PX);
+  // Cut into n parts, a step of length L that turns by a radian strays L / 8n² from its curve.
+  const count = Math.ceil(Math.max(Math.sqrt(chord.length), chord.length / WIDEST_POINT_GAP_PX));
   for (let step = 1; step <= count; step++) {
     const t = step / count;
     const startBend = t * (1 - t) * (1 - t) * chord.length;

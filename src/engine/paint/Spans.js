@@ -26,6 +26,10 @@ export class Spans {
     this.bottom = Math.max(this.bottom, other.bottom);
   }
 
+  isEmpty() {
+    return this.top >= this.bottom;
+  }
+
   clear() {
     this.from.fill(TILE_SIZE, this.top, this.bottom);
     this.to.fill(0, this.top, this.bottom);

@@ -10,8 +10,9 @@ const WORK_PER_ADVANCE = 240000;
 const POINT_WORK = 30;
 // A pen that has been silent for this long is being held still.
 const HELD_AFTER_MS = 50;
-// The exact tail of a wide, quick stroke costs more than the rest of the frame, and is gone by the next.
-const SKETCHED_FROM_RADIUS = 24;
+// The exact tail of a quick stroke costs as much as the rest of the frame, and is gone by the next.
+// It is drawn with fewer dabs, or with a single mark if the brush is wide.
+const WIDE_RADIUS = 16;
 const SKETCHED_FROM_SPEED = 0.6;
 
 /** A brush in which every setting that its kind does not obey has its default. */
@@ -107,13 +108,10 @@ export function createStroke({ brush: settings, pointer, seed = 0, ...options })
 
     const last = tail[tail.length - 1];
     const pen = dabOf(last);
-    isTailSketched =
-      isMoving &&
-      nextPoint > 0 &&
-      pen.radius >= SKETCHED_FROM_RADIUS &&
-      last.speed >= SKETCHED_FROM_SPEED &&
-      last.distance - paintedLength() <= pen.radius;
-    if (isTailSketched) return medium.sketchTo(tailState, pen);
+    isTailSketched = isMoving && nextPoint > 0 && last.speed >= SKETCHED_FROM_SPEED;
+    tailState.isSketch = isTailSketched;
+    const isUnderBrush = pen.radius >= Math.max(WIDE_RADIUS, last.distance - paintedLength());
+    if (isTailSketched && isUnderBrush) return medium.sketchTo(tailState, pen);
 
     const limit = surface.work + WORK_PER_ADVANCE;
     for (const point of tail) {

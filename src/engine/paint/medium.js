@@ -94,7 +94,14 @@ export function createMedium({ brush, colour: hex, alphaLock, seed, patternSeed,
   return {
     surface,
     ...layout,
-    start: () => ({ ...layout.start(), tip: null, heading: null, winding: 0, carry: null }),
+    start: () => ({
+      ...layout.start(),
+      isSketch: false,
+      tip: null,
+      heading: null,
+      winding: 0,
+      carry: null,
+    }),
     present: () => surface.present(shade),
   };
 }

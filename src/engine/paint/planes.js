@@ -8,8 +8,11 @@ const spares = new Map([Uint8Array, Uint16Array, Int32Array].map((Type) => [Type
 
 export const blankPlane = (Type) => spares.get(Type).pop()?.fill(0) ?? new Type(PLANE_LENGTH);
 
+/** A plane that still holds whatever was last in it. */
+export const scratchPlane = (Type) => spares.get(Type).pop() ?? new Type(PLANE_LENGTH);
+
 export function copyOfPlane(plane) {
-  const copy = spares.get(plane.constructor).pop() ?? new plane.constructor(PLANE_LENGTH);
+  const copy = scratchPlane(plane.constructor);
   copy.set(plane);
   return copy;
 }

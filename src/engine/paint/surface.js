@@ -1,12 +1,11 @@
 // The scratch tiles that one stroke paints on, with checkpoints for taking its latest marks back.
 import { TILE_SIZE, tileKey } from '../tiles/grid';
-import { PLANE_LENGTH, copyOfPlane, releasePlane } from './planes';
+import { Backup } from './Backup';
+import { PLANE_LENGTH, releasePlane } from './planes';
 import { Spans } from './Spans';
 
 const CLEAR = new Int32Array(PLANE_LENGTH);
-// The planes that marks change, which a checkpoint must therefore keep.
-const MARKED_PLANES = ['ink', 'colours'];
-const PLANES = [...MARKED_PLANES, 'shown', 'blurred'];
+const PLANES = ['ink', 'colours', 'shown', 'blurred'];
 
 function wordsOf(bytes) {
   if (!bytes) return CLEAR;
@@ -14,9 +13,11 @@ function wordsOf(bytes) {
   return new Int32Array(aligned.buffer, aligned.byteOffset, PLANE_LENGTH);
 }
 
-function releaseAll(holder) {
-  for (const name of PLANES) if (holder[name]) releasePlane(holder[name]);
+function releaseTile(tile) {
+  for (const name of PLANES) if (tile[name]) releasePlane(tile[name]);
 }
+
+const releaseBackups = (backups) => backups.forEach((backup) => backup.release());
 
 /**
  * `prepare(tile)` gives a tile the planes that the brush needs, when it is first painted on. New pixels
@@ -26,7 +27,7 @@ export function createSurface({ width, height, readTile, prepare, results, chang
   const columns = Math.ceil(width / TILE_SIZE);
   const bases = [];
   const scratch = new Map();
-  const touched = new Set();
+  const touched = [];
   const checkpoints = [];
 
   const baseOf = (column, row) =>
@@ -43,6 +44,7 @@ export function createSurface({ width, height, readTile, prepare, results, chang
       // Painters add to `marked`. It passes into `dirty`, which is what must be shaded again.
       marked: new Spans(),
       dirty: new Spans(),
+      isTouched: false,
       ink: null,
       colours: null,
       shown: null,
@@ -54,24 +56,29 @@ export function createSurface({ width, height, readTile, prepare, results, chang
     return tile;
   }
 
-  function openTile(column, row) {
+  function openTile(column, row, top, bottom) {
     const tile = scratch.get(row * columns + column) ?? createTile(column, row);
-    const kept = checkpoints[checkpoints.length - 1];
-    if (kept && !kept.has(tile)) {
-      const copy = { spans: new Spans() };
-      for (const name of MARKED_PLANES) copy[name] = tile[name] && copyOfPlane(tile[name]);
-      kept.set(tile, copy);
+    if (checkpoints.length > 0) {
+      const backups = checkpoints[checkpoints.length - 1];
+      if (!backups.has(tile)) backups.set(tile, new Backup(tile, top));
+      backups.get(tile).keepRows(top, bottom);
     }
-    touched.add(tile);
+    if (!tile.isTouched) touch(tile);
     return tile;
+  }
+
+  function touch(tile) {
+    tile.isTouched = true;
+    touched.push(tile);
   }
 
   /** Files the latest marks under the newest checkpoint. */
   function collectMarks() {
-    const kept = checkpoints[checkpoints.length - 1];
+    const backups = checkpoints[checkpoints.length - 1];
     for (const tile of touched) {
+      if (tile.marked.isEmpty()) continue;
       tile.dirty.include(tile.marked);
-      kept?.get(tile)?.spans.include(tile.marked);
+      backups?.get(tile)?.marked.include(tile.marked);
       tile.marked.clear();
     }
   }
@@ -103,15 +110,17 @@ export function createSurface({ width, height, readTile, prepare, results, chang
         row >= firstRow && row <= lastRow;
         row += stepY
       ) {
+        const fromRow = Math.max(0, top - row * TILE_SIZE);
+        const toRow = Math.min(TILE_SIZE, bottom - row * TILE_SIZE);
         let column = stepX > 0 ? firstColumn : lastColumn;
         for (; column >= firstColumn && column <= lastColumn; column += stepX) {
-          const tile = openTile(column, row);
+          const tile = openTile(column, row, fromRow, toRow);
           paint(
             tile,
             Math.max(0, left - tile.left),
-            Math.max(0, top - tile.top),
+            fromRow,
             Math.min(TILE_SIZE, right - tile.left),
-            Math.min(TILE_SIZE, bottom - tile.top),
+            toRow,
           );
         }
       }
@@ -131,11 +140,12 @@ export function createSurface({ width, height, readTile, prepare, results, chang
     present(shade) {
       collectMarks();
       for (const tile of touched) {
-        if (tile.dirty.top >= tile.dirty.bottom) continue;
+        tile.isTouched = false;
+        if (tile.dirty.isEmpty()) continue;
         shade(tile);
         tile.dirty.clear();
       }
-      touched.clear();
+      touched.length = 0;
     },
 
     addCheckpoint() {
@@ -146,21 +156,20 @@ export function createSurface({ width, height, readTile, prepare, results, chang
     /** Takes back every mark since the newest checkpoint, and removes it. */
     rollBack() {
       collectMarks();
-      for (const [tile, copy] of checkpoints.pop()) {
-        for (const name of MARKED_PLANES) [tile[name], copy[name]] = [copy[name], tile[name]];
-        releaseAll(copy);
-        tile.dirty.include(copy.spans);
-        touched.add(tile);
+      for (const [tile, backup] of checkpoints.pop()) {
+        backup.restore();
+        backup.release();
+        if (!tile.isTouched) touch(tile);
       }
     },
 
     dropOldestCheckpoint() {
-      checkpoints.shift().forEach(releaseAll);
+      releaseBackups(checkpoints.shift());
     },
 
     release() {
-      for (const kept of checkpoints.splice(0)) kept.forEach(releaseAll);
-      scratch.forEach(releaseAll);
+      checkpoints.splice(0).forEach(releaseBackups);
+      scratch.forEach(releaseTile);
       scratch.clear();
     },
   };

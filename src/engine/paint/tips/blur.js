@@ -56,5 +56,5 @@ export function createBlurrer(surface, brush) {
     };
   }
 
-  return { begin, capShare: 1, tightestTurn: 0.55, pixelWork: 4 };
+  return { begin, movesPaint: true, capShare: 1, tightestTurn: 0.55, pixelWork: 4 };
 }

@@ -85,10 +85,10 @@ export function createRibbon(surface, painter) {
       else paintEnds(state, tip, null);
     },
 
-    /** Stands in for the way to a nearby pen with one stretched cap. */
+    /** Stands in for the way to a nearby pen with one stretched cap, if the brush leaves paint to show. */
     sketchTo(state, pen) {
       const { tip, heading } = state;
-      if (heading)
+      if (heading && !painter.movesPaint)
         paint(state, tip, tip, heading, BLUNTEST_CAP + gapBetween(tip, pen) / tip.radius);
     },
 

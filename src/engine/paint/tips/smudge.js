@@ -14,6 +14,8 @@ const MEAN_SHARE = 4;
 const SPREAD_PER_PX = 0.03;
 // The trail is this many times shorter at the brush's edge than in its middle.
 const EDGE_SHORTENING = 3;
+const SAME_HUE_SQUARE = 2.5;
+const TRUSTED_ALPHA = 96;
 
 /** Lets each lane share a little with the next, and empties those that the brush no longer covers. */
 function spreadLanes(carry, middle, halfWidth, length) {
@@ -39,7 +41,9 @@ function mirrorLanes(carry) {
   }
 }
 
-function smudgeRun(colours, run, carry, middle, profile, firmness, pickUp) {
+function smudgeRun(colours, run, state, middle, profile, firmness, pickUp) {
+  const { carry } = state;
+  let { densest } = state;
   const { end, step, asideStep, squareCurve } = run;
   const outline = OUTLINE * ONE;
   const edgePickUp = (pickUp * (EDGE_SHORTENING - 1)) / outline;
@@ -66,6 +70,23 @@ function smudgeRun(colours, run, carry, middle, profile, firmness, pickUp) {
     let red = pixel & 255;
     let green = (pixel >> 8) & 255;
     let blue = (pixel >> 16) & 255;
+    // Thin paint is rounded coarsely. Where it could be a thinner coat of the densest paint met lately, it
+    // is taken to be exactly that, so that repeated smudges keep their hue.
+    if (alpha >= densest >>> 24) {
+      densest = pixel;
+    } else if (alpha !== 0) {
+      const ratio = alpha / (densest >>> 24);
+      const redError = (densest & 255) * ratio - red;
+      const greenError = ((densest >> 8) & 255) * ratio - green;
+      const blueError = ((densest >> 16) & 255) * ratio - blue;
+      if (redError * redError + greenError * greenError + blueError * blueError < SAME_HUE_SQUARE) {
+        red += redError;
+        green += greenError;
+        blue += blueError;
+      } else if (alpha >= TRUSTED_ALPHA) {
+        densest = pixel;
+      }
+    }
     const heldRed = (carry[lane] += (red - carry[lane]) * rate);
     const heldGreen = (carry[lane + 1] += (green - carry[lane + 1]) * rate);
     const heldBlue = (carry[lane + 2] += (blue - carry[lane + 2]) * rate);
@@ -73,19 +94,6 @@ function smudgeRun(colours, run, carry, middle, profile, firmness, pickUp) {
     const share = profile[square >> 16] * firmness;
     const fineAlpha = alpha + (heldAlpha - alpha) * share;
     const newAlpha = (fineAlpha + 0.5) | 0;
-    if (alpha !== 255 && alpha !== 0) {
-      // Thin paint is rounded coarsely. Where the lane's own colour would round to nearly this pixel,
-      // it is the better guess, and repeated smudges keep their hue.
-      const ratio = alpha / heldAlpha;
-      const redError = heldRed * ratio - red;
-      const greenError = heldGreen * ratio - green;
-      const blueError = heldBlue * ratio - blue;
-      if (redError * redError + greenError * greenError + blueError * blueError < 1.2) {
-        red += redError;
-        green += greenError;
-        blue += blueError;
-      }
-    }
     // Colour follows the rounded alpha, so that rounding does not lighten or darken it.
     const scale = newAlpha && newAlpha / fineAlpha;
     const result =
@@ -96,6 +104,7 @@ function smudgeRun(colours, run, carry, middle, profile, firmness, pickUp) {
     colours[index] = result;
     differences |= result ^ pixel;
   }
+  state.densest = densest;
   return differences !== 0;
 }
 
@@ -110,6 +119,7 @@ export function createSmudger(brush) {
     // A tap has no direction to drag in.
     if (isTap) return null;
     const carry = (state.carry ??= new Float64Array((2 * middle + 1) * LANE).fill(1));
+    state.densest ??= 0;
     const radius = Math.max(from.radius, to.radius);
     if (isReversed) mirrorLanes(carry);
     if (length) spreadLanes(carry, middle, radius + 0.5, length);
@@ -117,10 +127,10 @@ export function createSmudger(brush) {
     const trailPx = radius * trailPerWidth * (from.amount + to.amount);
     const pickUp = 1 / Math.max(EDGE_SHORTENING, trailPx);
     const profile = tipProfile(radius, brush.hardness / 100, 1);
-    return (tile, run) => smudgeRun(tile.colours, run, carry, middle, profile, firmness, pickUp);
+    return (tile, run) => smudgeRun(tile.colours, run, state, middle, profile, firmness, pickUp);
   }
 
-  return { begin, capShare: 0.85, tightestTurn: 0.55, pixelWork: 6 };
+  return { begin, movesPaint: true, capShare: 0.85, tightestTurn: 0.55, pixelWork: 6 };
 }
 
 /** Returns `shade(tile)`, which shows the smudged colours up to the brush's opacity. */

@@ -1,5 +1,5 @@
 // Soft or faint tips, round or elliptical. Each dab adds its density to the ink.
-import { FULL_INK, INK_PER_DENSITY, densityOf } from '../levels';
+import { INK_PER_DENSITY, densityOf } from '../levels';
 import { lerp } from '../maths';
 import { nibOf } from './flatShape';
 import { boxRound, columnAt } from './halfPlanes';
@@ -11,12 +11,14 @@ const SQUARE_ONE = OUTLINE * ONE;
 const MOST_PEAK_INK = 2 ** 19;
 const ROW_WORK = 16;
 
-/** The squared distance is a parabola along a row, so two additions step it from pixel to pixel. */
+/**
+ * The squared distance is a parabola along a row, so two additions step it from pixel to pixel.
+ * A sum that overflows 16 bits sets them all.
+ */
 function addRun(ink, first, end, profile, peak, square, slope, curvature) {
-  const full = FULL_INK;
   for (let index = first; index < end; index++) {
     const sum = ink[index] + ((profile[square >> 16] * peak) >> 12);
-    ink[index] = sum < full ? sum : full;
+    ink[index] = sum | ((0xffff - sum) >> 31);
     square += slope;
     slope += curvature;
   }
@@ -79,7 +81,9 @@ export function createSoftTip(surface, brush) {
   // Soft dabs can lie further apart before the gaps between them show, and grain hides them too.
   const share = Math.min(0.2, lerp(0.05, 0.17, 1 - hardness) + (0.3 * brush.grain) / 100);
   return {
-    stamp: (state, dab, weight) => addDab(dab, hardness, weight * dab.amount * dab.load),
-    closestSpacing: share * (nib ? Math.sqrt(nib.thickness) : 1),
+    stamp: (state, dab, weight) => addDab(dab, hardness, weight * dab.amount * dab.load ** 3),
+    closestSpacing: share,
+    // A nib's dabs are spaced by its thin side, or they would not meet.
+    spacedWidth: nib?.thickness,
   };
 }

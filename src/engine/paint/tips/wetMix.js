@@ -136,5 +136,5 @@ export function wetTip(surface, mixer, tip, reach) {
     mixUnder(state, from, to);
     tip.sweep(state, from, to);
   }
-  return { closestSpacing: tip.closestSpacing, stamp, sweep: tip.sweep && sweep };
+  return { ...tip, stamp, sweep: tip.sweep && sweep };
 }
