@@ -5,6 +5,7 @@ const knex = require('knex');
 
 const IN_MEMORY = 'sqlite::memory:';
 const INSERT_BATCH_ROWS = 200;
+const KEPT_STATEMENTS = 500;
 const TRANSACTION_TRIES = 8;
 const CONTENTION_CODES = ['ER_LOCK_DEADLOCK', 'SQLITE_BUSY', 'SQLITE_BUSY_SNAPSHOT'];
 const DUPLICATE_CODES = ['ER_DUP_ENTRY', 'SQLITE_CONSTRAINT_UNIQUE'];
@@ -14,12 +15,26 @@ const isMysql = (db) => db.client.dialect === 'mysql';
 const isDuplicate = (error) => DUPLICATE_CODES.includes(error.code);
 const isMissingParent = (error) => MISSING_PARENT_CODES.includes(error.code);
 
+// knex compiles each statement afresh, which takes longer than running most of them.
+function keepStatements(connection) {
+  const prepare = connection.prepare.bind(connection);
+  const kept = new Map();
+  connection.prepare = (sql) => {
+    const statement = kept.get(sql) ?? prepare(sql);
+    kept.delete(sql);
+    kept.set(sql, statement);
+    if (kept.size > KEPT_STATEMENTS) kept.delete(kept.keys().next().value);
+    return statement;
+  };
+}
+
 function sqliteConfig(filename) {
   const afterCreate = (connection, done) => {
     connection.pragma('journal_mode = WAL');
     // An answered save must outlive a power cut.
     connection.pragma('synchronous = FULL');
     connection.pragma('foreign_keys = ON');
+    keepStatements(connection);
     done();
   };
   return {
@@ -96,6 +111,12 @@ async function insertAll(db, table, rows) {
   }
 }
 
+/** For the busiest queries, where building the SQL would cost more than running it. */
+async function selectRows(db, sql, bindings) {
+  const answer = await db.raw(sql, bindings);
+  return isMysql(db) ? answer[0] : answer;
+}
+
 async function countRows(query) {
   const { total } = await query.count({ total: '*' }).first();
   return total;
@@ -108,5 +129,6 @@ module.exports = {
   isMissingParent,
   isMysql,
   openDatabase,
+  selectRows,
   transact,
 };

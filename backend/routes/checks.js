@@ -17,8 +17,8 @@ const nullable = (check) => (value, field) => (value === null ? { value } : chec
 const orNull = (check) => optional(nullable(check), null);
 
 const checkId = must(
-  'an id of 1 to 64 letters, digits, hyphens, underscores or dots',
-  (value) => typeof value === 'string' && /^[\w.-]{1,64}$/.test(value),
+  'an id of 1 to 64 letters, digits, hyphens, underscores or inner dots',
+  (value) => typeof value === 'string' && /^[\w-][\w.-]{0,63}$/.test(value),
 );
 
 const checkFlag = must('true or false', (value) => typeof value === 'boolean');

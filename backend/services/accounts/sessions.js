@@ -1,4 +1,5 @@
 // Device keys, and the tokens that each of them is given.
+const { selectRows } = require('../../database');
 const { digestOf, newSecret } = require('./secrets');
 
 const TOKEN_LIFE_MS = 24 * 60 * 60_000;
@@ -14,13 +15,14 @@ async function issueToken({ db, now }, deviceKey, token = newSecret()) {
   return token;
 }
 
-const userOfToken = ({ db, now }, token) =>
-  db('sessions')
-    .join('devices', 'devices.id', 'sessions.deviceId')
-    .join('users', 'users.id', 'devices.userId')
-    .where('sessions.id', digestOf(token))
-    .where('sessions.expiresAt', '>', now())
-    .first('users.id', 'users.isModerator', 'sessions.deviceId');
+const USER_OF_TOKEN_SQL = `SELECT users.id, isModerator, deviceId FROM sessions
+  JOIN devices ON devices.id = deviceId JOIN users ON users.id = userId
+  WHERE sessions.id = ? AND expiresAt > ?`;
+
+async function userOfToken({ db, now }, token) {
+  const [user] = await selectRows(db, USER_OF_TOKEN_SQL, [digestOf(token), now()]);
+  return user;
+}
 
 async function signOut({ db }, user) {
   await db('devices').where({ id: user.deviceId }).delete();

@@ -1,22 +1,26 @@
 // Drawings as one user sees them: by id, by artist, by tag and by challenge.
+const { selectRows } = require('../../database');
 const { listOf, onePage } = require('../../database/paging');
-const { forbidden } = require('../../errors');
+const { forbidden, notFound } = require('../../errors');
 const { ARTIST_COLUMNS, artistOf, found, isoTime } = require('../records');
 const { OPEN_SQL, VISIBLE_SQL, reachableSql, visibleDrawings } = require('../visibility');
 
-const DRAWING_COLUMNS = `drawings.*, ${ARTIST_COLUMNS.join(', ')},
-  entered.type AS challengeType, entered.title AS challengeTitle,
-  EXISTS (SELECT 1 FROM likes WHERE userId = :viewerId AND drawingId = drawings.id) AS liked,
-  (SELECT id FROM challenges WHERE baseDrawingId = drawings.id AND ${OPEN_SQL}
-    ORDER BY challenges.seq DESC LIMIT 1) AS finishChallengeId`;
+const DRAWINGS_SQL = `SELECT drawings.id, ownerId, draftId, drawings.title, tags, visibility, hidden,
+    drawings.imageKey, drawings.thumbKey, width, height, likeCount, drawings.createdAt, challengeId,
+    ${ARTIST_COLUMNS.join(', ')}, entered.type AS challengeType, entered.title AS challengeTitle,
+    EXISTS (SELECT 1 FROM likes WHERE userId = :viewerId AND drawingId = drawings.id) AS liked,
+    (SELECT id FROM challenges WHERE baseDrawingId = drawings.id AND ${OPEN_SQL}
+      ORDER BY challenges.seq DESC LIMIT 1) AS finishChallengeId
+  FROM drawings JOIN users ON users.id = ownerId
+  LEFT JOIN challenges AS entered ON entered.id = challengeId`;
 
-function drawingsWhere({ db, now }, user, ruleSql) {
-  const bindings = { viewerId: user.id, now: now() };
-  return db('drawings')
-    .join('users', 'users.id', 'drawings.ownerId')
-    .leftJoin('challenges as entered', 'entered.id', 'drawings.challengeId')
-    .whereRaw(ruleSql, bindings)
-    .select(db.raw(DRAWING_COLUMNS, bindings));
+/** The Drawings that pass `ruleSql` and have one of `values` in `column`, newest first. */
+async function drawingsWith({ db, now }, user, ruleSql, column, values) {
+  if (values.length === 0) return [];
+  const sql = `${DRAWINGS_SQL} WHERE ${ruleSql}
+    AND drawings.${column} IN (${values.map((value, index) => `:${index}`)}) ORDER BY drawings.seq DESC`;
+  const rows = await selectRows(db, sql, { ...values, viewerId: user.id, now: now() });
+  return rows.map(drawingFor(user));
 }
 
 const drawingFor = (user) => (row) => ({
@@ -45,17 +49,15 @@ const drawingFor = (user) => (row) => ({
 });
 
 async function readDrawing(context, user, { id }) {
-  const reachable = drawingsWhere(context, user, reachableSql(user));
-  return drawingFor(user)(await found('drawing', reachable.where('drawings.id', id)));
+  const [drawing] = await drawingsWith(context, user, reachableSql(user), 'id', [id]);
+  if (!drawing) throw notFound('drawing');
+  return drawing;
 }
 
 /** Makes a list of Drawings from their sequence numbers, which an index alone can find. */
 async function listAt(context, user, positions) {
   const { items: wanted, nextCursor } = listOf(positions, ({ position }) => position);
-  const rows = await drawingsWhere(context, user, VISIBLE_SQL)
-    .whereIn('drawings.seq', wanted)
-    .orderBy('drawings.seq', 'desc');
-  return { items: rows.map(drawingFor(user)), nextCursor };
+  return { items: await drawingsWith(context, user, VISIBLE_SQL, 'seq', wanted), nextCursor };
 }
 
 /** Lists the visible drawings that have these column values, newest first. */
