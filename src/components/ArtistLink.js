@@ -9,7 +9,7 @@ export function ArtistLink({ artist, detail, style }) {
   const navigation = useNavigation();
   return (
     <Tappable
-      label={`${artist.displayName}'s profile`}
+      accessibilityHint="Opens their profile"
       style={[styles.link, style]}
       onPress={() => navigation.push('Profile', { userId: artist.id })}
     >
@@ -18,11 +18,9 @@ export function ArtistLink({ artist, detail, style }) {
         <Text numberOfLines={1} style={text.label}>
           {artist.displayName}
         </Text>
-        {detail ? (
-          <Text numberOfLines={1} style={text.caption}>
-            {detail}
-          </Text>
-        ) : null}
+        <Text numberOfLines={1} style={text.caption}>
+          {detail}
+        </Text>
       </View>
     </Tappable>
   );

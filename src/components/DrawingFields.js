@@ -19,7 +19,7 @@ import { FormPart } from './FormPart';
 import { LinkRow } from './LinkRow';
 import { PagedList } from './PagedList';
 import { PillButton } from './PillButton';
-import { Sheet } from './Sheet';
+import { ListSheet } from './ListSheet';
 
 export const DRAWING_CHECKS = {
   title: checkDrawingTitle,
@@ -58,15 +58,9 @@ function ChallengeLink({ challenge, error, onChange }) {
       {challenge ? (
         <PillButton variant="text" label="Remove the link" onPress={() => onChange(null)} />
       ) : null}
-      <Sheet
-        title="Link a challenge"
-        visible={isChoosing}
-        scroll={false}
-        height="70%"
-        onClose={() => setChoosing(false)}
-      >
+      <ListSheet title="Link a challenge" visible={isChoosing} onClose={() => setChoosing(false)}>
         <OpenChallenges onChoose={choose} />
-      </Sheet>
+      </ListSheet>
     </FormPart>
   );
 }

@@ -5,7 +5,10 @@ import { StyleSheet, Text, View } from 'react-native';
 import { HIDDEN_LOOK, VISIBILITY_LOOKS } from '../constants/community';
 import { colours, sizes, spacing, text } from '../constants/theme';
 import { useGridColumns } from '../hooks/useGridColumns';
+import { counted } from '../utils/wording';
 import { Card } from './Card';
+import { columnStyle } from './Column';
+import { Heading } from './Heading';
 import { Icon } from './Icon';
 import { PagedList } from './PagedList';
 import { Picture } from './Picture';
@@ -15,9 +18,10 @@ const DrawingTile = memo(function DrawingTile({ drawing, width }) {
   const navigation = useNavigation();
   const { id, title, artist, hidden, visibility, likeCount } = drawing;
   const limit = hidden ? HIDDEN_LOOK : visibility !== 'public' && VISIBILITY_LOOKS[visibility];
+  const spoken = [title, artist.displayName, counted(likeCount, 'like'), limit.label];
   return (
     <Card
-      label={`${title}, by ${artist.displayName}${limit ? `, ${limit.label}` : ''}`}
+      label={spoken.filter(Boolean).join(', ')}
       style={[styles.tile, { width }]}
       onPress={() => navigation.push('DrawingDetail', { drawingId: id })}
     >
@@ -41,13 +45,21 @@ const DrawingTile = memo(function DrawingTile({ drawing, width }) {
   );
 });
 
-export function DrawingGrid(listProps) {
+/** `intro` stands in a centred column above the grid's `heading`. */
+export function DrawingGrid({ intro, heading, ...listProps }) {
   const { columns, cardWidth, gap } = useGridColumns();
+  const header = intro && (
+    <>
+      <View style={styles.intro}>{intro}</View>
+      <Heading>{heading}</Heading>
+    </>
+  );
   return (
     <PagedList
       // A FlatList cannot change its number of columns.
       key={columns}
       numColumns={columns}
+      header={header}
       columnWrapperStyle={{ gap }}
       contentStyle={styles.wide}
       renderItem={({ item }) => <DrawingTile drawing={item} width={cardWidth} />}
@@ -58,6 +70,7 @@ export function DrawingGrid(listProps) {
 
 const styles = StyleSheet.create({
   wide: { maxWidth: '100%' },
+  intro: { ...columnStyle, gap: spacing.lg, marginBottom: spacing.lg },
   tile: { padding: spacing.sm },
   picture: { aspectRatio: 1 },
   words: { paddingHorizontal: spacing.xs },

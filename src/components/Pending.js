@@ -21,7 +21,7 @@ export function Pending({ remote: { record, error, refresh }, name, needsServer 
       />
     );
   }
-  if (!error) return <ActivityIndicator aria-label="Loading" style={styles.spinner} />;
+  if (!error) return <ActivityIndicator aria-label="Loading content" style={styles.spinner} />;
   return (
     <EmptyState
       icon="alert-circle-outline"

@@ -23,7 +23,7 @@ export function ForumScreen({ navigation }) {
           <EmptyState
             icon="chatbubbles-outline"
             title="No threads yet"
-            hint="Ask a question or share a tip with the + button."
+            hint="Start one with the + button."
           />
         }
       />

@@ -1,9 +1,7 @@
 // An artist's profile and published drawings.
-import { View } from 'react-native';
 import { CommunityScreen } from '../../components/CommunityScreen';
 import { DrawingGrid } from '../../components/DrawingGrid';
 import { EmptyState } from '../../components/EmptyState';
-import { Heading } from '../../components/Heading';
 import { Pending } from '../../components/Pending';
 import { useRemoteList } from '../../hooks/useRemote';
 import { useArtistDrawingsInfiniteQuery } from '../../store/community/drawings';
@@ -11,7 +9,6 @@ import { FriendRequests } from './components/FriendRequests';
 import { OwnLinks } from './components/OwnLinks';
 import { ProfileCard } from './components/ProfileCard';
 import { Relation } from './components/Relation';
-import { styles } from './styles';
 import { useProfile } from './useProfile';
 
 export function ProfileScreen({ route }) {
@@ -26,20 +23,20 @@ export function ProfileScreen({ route }) {
     );
   }
 
-  const header = (
-    <View style={styles.header}>
+  const intro = (
+    <>
       <ProfileCard profile={profile}>{isOwn ? null : <Relation profile={profile} />}</ProfileCard>
       {isOwn ? <FriendRequests /> : null}
       {isOwn ? <OwnLinks profile={profile} /> : null}
-      <Heading>Drawings</Heading>
-    </View>
+    </>
   );
   const hint = isOwn ? 'Open a draft and tap Publish to show it here.' : null;
   return (
     <CommunityScreen>
       <DrawingGrid
         list={drawings}
-        header={header}
+        intro={intro}
+        heading="Drawings"
         empty={<EmptyState icon="images-outline" title="No drawings yet" hint={hint} />}
         onRefresh={remote.refresh}
       />

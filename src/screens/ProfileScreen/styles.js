@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 
 export const styles = StyleSheet.create({
-  header: { gap: spacing.lg },
   card: { gap: spacing.md, padding: spacing.lg },
   identity: { columnGap: spacing.lg },
   words: { flex: 1, gap: spacing.xs },

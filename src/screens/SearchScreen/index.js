@@ -17,28 +17,30 @@ export function SearchScreen({ route }) {
   const Results = mode === 'tag' ? TagResults : ArtistResults;
   return (
     <CommunityScreen>
-      <View style={styles.controls}>
-        <Row>
-          {Object.entries(MODES).map(([choice, { chip, icon }]) => (
-            <ChoiceChip
-              key={choice}
-              label={chip}
-              icon={icon}
-              selected={choice === mode}
-              onPress={() => search.setMode(choice)}
-            />
-          ))}
-        </Row>
-        <Field
-          label={MODES[mode].field}
-          value={search.typed}
-          error={search.error}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="search"
-          onChangeText={search.setTyped}
-          onSubmitEditing={search.submit}
-        />
+      <View style={styles.bar}>
+        <View style={styles.controls}>
+          <Row>
+            {Object.entries(MODES).map(([choice, { chip, icon }]) => (
+              <ChoiceChip
+                key={choice}
+                label={chip}
+                icon={icon}
+                selected={choice === mode}
+                onPress={() => search.setMode(choice)}
+              />
+            ))}
+          </Row>
+          <Field
+            label={MODES[mode].field}
+            value={search.typed}
+            error={search.error}
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="search"
+            onChangeText={search.setTyped}
+            onSubmitEditing={search.submit}
+          />
+        </View>
       </View>
       {term ? (
         <Results key={term} term={term} />

@@ -47,6 +47,8 @@ export const toggleLike =
     taps.waiting += 1;
     try {
       taps.confirmed = await taps.inTurn(() => service.postLike(id, !liked, { scope }));
+      // A list that was asked for before the tap may still bring the old count.
+      await Promise.all(dispatch(communityApi.util.getRunningQueriesThunk()));
     } finally {
       taps.waiting -= 1;
       if (taps.waiting === 0) {

@@ -17,7 +17,7 @@ export const FeedCard = memo(function FeedCard({ drawing }) {
     <View style={styles.card}>
       <ArtistLink artist={artist} detail={timeAgo(drawing.createdAt)} />
       <Tappable
-        label={`${title}, by ${artist.displayName}`}
+        label={`${title}, ${artist.displayName}`}
         onPress={() => navigation.navigate('DrawingDetail', { drawingId: id })}
       >
         <Picture thumbKey={drawing.thumbKey} style={frameShape(drawing)} />
