@@ -67,7 +67,7 @@ test("a tab's tiles are kept from a deletion until that tab goes", async () => {
   const [first, second] = await openTwoTabs();
   const tidyAndList = () =>
     first.evaluate(async () => {
-      await window.modules.drafts.tidyDrafts('test');
+      await window.modules.drafts.listDrafts('test');
       return window.modules.files.listFiles('drafts/test/a/raw');
     });
   await first.evaluate(async () => {

@@ -2,7 +2,7 @@
 import fs from 'node:fs';
 import fc from 'fast-check';
 import { breakDisk, countDiskChanges, mendDisk, wipeDisk } from '../../../tests/support/phone/disk';
-import { deleteDraft, listDrafts, moveDraft, openDraft, tidyDrafts } from '.';
+import { deleteDraft, listDrafts, moveDraft, openDraft } from '.';
 import {
   bytesOf,
   diskPath,
@@ -24,7 +24,7 @@ jest.mock('./runs', () => ({
 async function restart() {
   mendDisk();
   mockRun++;
-  await tidyDrafts(SCOPE);
+  await listDrafts(SCOPE);
 }
 
 beforeEach(wipeDisk);

@@ -1,7 +1,15 @@
 // The stored drafts of one scope (a guest or an account): list, open, copy, move and delete.
 import { newId } from '../../utils/newId';
 import { imageUri, listFiles } from '../files';
-import { draftFolder, partPath, readFolder, removeManifests, scopeFolder, survey } from './folder';
+import {
+  draftFolder,
+  isInUse,
+  partPath,
+  readFolder,
+  removeManifests,
+  scopeFolder,
+  survey,
+} from './folder';
 import { isId, PROBLEM_MESSAGES } from './format';
 import { openDraft } from './session';
 import { tidyFolder } from './sweep';
@@ -10,29 +18,39 @@ export { openDraft };
 
 const unreadable = (id, problem) => ({ id, damaged: true, problem: PROBLEM_MESSAGES[problem] });
 
-// Null when the draft is not stored. Otherwise `{ id, damaged: false, version, updatedAt, title,
-// challenge, width, height, thumbnailId }`, or `{ id, damaged: true, problem }` with a message.
-export async function readSummary(scope, id) {
-  try {
-    const { versions, manifests, isNewer } = await readFolder(draftFolder(scope, id));
-    if (!versions.length) return null;
-    if (isNewer || !manifests.length) return unreadable(id, isNewer ? 'newer' : 'damaged');
-    const { version, updatedAt, title, challenge, width, height, thumbnailId } = manifests[0];
-    return { id, damaged: false, version, updatedAt, title, challenge, width, height, thumbnailId };
-  } catch {
-    return unreadable(id, 'damaged');
-  }
+function summaryOf(id, found) {
+  if (!found) return unreadable(id, 'damaged');
+  const { versions, manifests, isNewer } = found;
+  if (!versions.length) return null;
+  if (isNewer || !manifests.length) return unreadable(id, isNewer ? 'newer' : 'damaged');
+  const { version, updatedAt, title, challenge, width, height, thumbnailId } = manifests[0];
+  return { id, damaged: false, version, updatedAt, title, challenge, width, height, thumbnailId };
 }
 
-const listIds = async (scope) => (await listFiles(scopeFolder(scope))).filter(isId);
+const tryReadFolder = (folder) => readFolder(folder).catch(() => null);
+
+// Null when the draft is not stored. Otherwise `{ id, damaged: false, version, updatedAt, title,
+// challenge, width, height, thumbnailId }`, or `{ id, damaged: true, problem }` with a message.
+export const readSummary = async (scope, id) =>
+  summaryOf(id, await tryReadFolder(draftFolder(scope, id)));
 
 const timeOf = ({ updatedAt }) => Date.parse(updatedAt) || 0;
 
 export const newestFirst = (summaries) => summaries.sort((a, b) => timeOf(b) - timeOf(a));
 
-// Reads no tile map.
+// Reads only manifests. On the way it clears up what killed runs left: undo spill, half-made copies
+// and half-deleted drafts.
 export async function listDrafts(scope) {
-  const summaries = await Promise.all((await listIds(scope)).map((id) => readSummary(scope, id)));
+  const ids = (await listFiles(scopeFolder(scope))).filter(isId);
+  const summaries = await Promise.all(
+    ids.map(async (id) => {
+      const folder = draftFolder(scope, id);
+      const found = await tryReadFolder(folder);
+      const isLittered = found && (found.deadLeases.length > 0 || !isInUse(found));
+      if (isLittered) await tidyFolder(folder).catch(() => {});
+      return summaryOf(id, found);
+    }),
+  );
   return newestFirst(summaries.filter(Boolean));
 }
 
@@ -75,9 +93,4 @@ export async function moveDraft(scope, id, toScope) {
   // A save that another tab made during the copy stays where it is.
   if (isSameSave(await readSummary(scope, id))) await deleteDraft(scope, id);
   return movedId;
-}
-
-// Removes what killed runs left behind: undo spill, half-made copies and half-deleted drafts.
-export async function tidyDrafts(scope) {
-  for (const id of await listIds(scope)) await tidyFolder(draftFolder(scope, id));
 }
