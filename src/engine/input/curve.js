@@ -48,7 +48,7 @@ function addStay(points, knot, leaveMs) {
 }
 
 /** A cubic Hermite curve: the chord, plus a bend that gives each end its tangent. */
-function addStep(points, before, from, to, after) {
+function traceStep(points, before, from, to, after) {
   const chord = chordOf(from, to);
   const entry = before && tangentBetween(chord, chordOf(before, from));
   const exit = after && tangentBetween(chord, chordOf(to, after));
@@ -80,6 +80,6 @@ export function traceKnot(points, knots, index, heldUntilMs = -Infinity) {
   const knot = knots[index];
   if (index === 0)
     addPoint(points, knot.x, knot.y, knot.pressure, knot.timeMs, knot.lean, knot.speed);
-  else addStep(points, knots[index - 2], knots[index - 1], knot, knots[index + 1]);
+  else traceStep(points, knots[index - 2], knots[index - 1], knot, knots[index + 1]);
   addStay(points, knot, Math.max(knot.leaveMs, heldUntilMs));
 }
