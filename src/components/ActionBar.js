@@ -1,17 +1,14 @@
 // The white bar at the foot of a screen. It holds the main action, and rides above the keyboard.
-import { StyleSheet, Text, View } from 'react-native';
-import { colours, spacing, text } from '../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { colours, spacing } from '../constants/theme';
 import { columnStyle } from './Column';
+import { FieldNote } from './FieldNote';
 
 export function ActionBar({ failure, children }) {
   return (
     <View style={styles.bar}>
       <View style={styles.column}>
-        {failure ? (
-          <Text role="alert" style={text.error}>
-            {failure}
-          </Text>
-        ) : null}
+        <FieldNote error={failure} />
         {children}
       </View>
     </View>

@@ -2,6 +2,7 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { colours, radii, sizes, spacing, text } from '../constants/theme';
+import { FieldNote } from './FieldNote';
 
 /** Other props, `ref` included, go to the text input. */
 export function Field({ label, error, hint, multiline = false, style, ...inputProps }) {
@@ -24,12 +25,7 @@ export function Field({ label, error, hint, multiline = false, style, ...inputPr
         contentStyle={multiline ? styles.paragraphs : styles.line}
         {...inputProps}
       />
-      {error ? (
-        <Text role="alert" style={text.error}>
-          {error}
-        </Text>
-      ) : null}
-      {hint && !error ? <Text style={text.caption}>{hint}</Text> : null}
+      <FieldNote error={error} hint={hint} />
     </View>
   );
 }

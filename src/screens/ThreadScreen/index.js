@@ -13,7 +13,7 @@ import { ReplyBox } from './components/ReplyBox';
 import { styles } from './styles';
 import { useThread } from './useThread';
 
-const renderPost = ({ item }) => <PostCard post={item} />;
+const renderCard = ({ item }) => <PostCard post={item} />;
 
 export function ThreadScreen({ route }) {
   const { remote, posts, form, listProps } = useThread(route.params.threadId);
@@ -23,7 +23,7 @@ export function ThreadScreen({ route }) {
       {thread ? (
         <PagedList
           list={posts}
-          renderItem={renderPost}
+          renderItem={renderCard}
           header={
             <Row>
               <Heading style={styles.title}>{threadTitle(thread)}</Heading>
