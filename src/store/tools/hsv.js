@@ -1,9 +1,9 @@
 // Colours as the picker sees them: hue in degrees, saturation and value in percent.
 import tinycolor from 'tinycolor2';
 
-// tinycolor reads 1 or less as a fraction, so plain percentages would turn 1% into 100%.
+// tinycolor reads 1 or less as a fraction, so it is always given fractions.
 export const hexOfHsv = ({ h, s, v }) =>
-  tinycolor({ h: h % 360, s: `${s.toFixed(3)}%`, v: `${v.toFixed(3)}%` }).toHexString();
+  tinycolor({ h: h % 360, s: s / 100, v: v / 100 }).toHexString();
 
 /** A grey has no hue and black no saturation either, so those come from `previous`. */
 export function hsvOfHex(hex, previous) {

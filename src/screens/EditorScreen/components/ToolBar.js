@@ -1,0 +1,95 @@
+// The five tools, the colour button and the layers button, in a row or a column.
+import { ScrollView, StyleSheet, Text, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { RoundButton } from '../../../components/RoundButton';
+import { colours, radii, spacing, text } from '../../../constants/theme';
+import { PAINT_TOOLS, TOOL_BUTTON } from '../constants';
+
+function ColourButton({ onPress }) {
+  const colour = useSelector((state) => state.tools.colour);
+  return (
+    <RoundButton label="Colour" accessibilityHint={colour} size={TOOL_BUTTON} onPress={onPress}>
+      <View style={styles.swatchRing}>
+        <View style={[styles.swatch, { backgroundColor: colour }]} />
+      </View>
+    </RoundButton>
+  );
+}
+
+function LayersButton({ isOpen, onPress }) {
+  const index = useSelector(({ editor }) =>
+    editor.artwork?.layers.findIndex(({ id }) => id === editor.selectedLayerId),
+  );
+  return (
+    <View>
+      <RoundButton
+        icon="layers-outline"
+        label="Layers"
+        active={isOpen}
+        size={TOOL_BUTTON}
+        onPress={onPress}
+      />
+      {index >= 0 && (
+        <Text aria-hidden allowFontScaling={false} style={styles.badge}>
+          {index + 1}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function ToolBar({ isUpright, activeTool, showsLayers, onTool, onColour, onLayers }) {
+  const toolButton = ({ tool, label, icon }) => (
+    <RoundButton
+      key={tool}
+      {...{ label, icon }}
+      size={TOOL_BUTTON}
+      active={tool === activeTool}
+      onPress={() => onTool(tool)}
+    />
+  );
+  return (
+    <ScrollView
+      horizontal={!isUpright}
+      bounces={false}
+      showsHorizontalScrollIndicator={false}
+      showsVerticalScrollIndicator={false}
+      style={styles.frame}
+      contentContainerStyle={[styles.tools, isUpright ? styles.column : styles.row]}
+    >
+      {PAINT_TOOLS.map(toolButton)}
+      {toolButton({ tool: 'eyeDropper', label: 'Eye dropper', icon: 'eyedrop-outline' })}
+      {toolButton({ tool: 'transform', label: 'Transform', icon: 'move-outline' })}
+      <ColourButton onPress={onColour} />
+      <LayersButton isOpen={showsLayers} onPress={onLayers} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flexGrow: 0, flexShrink: 0 },
+  tools: { flexGrow: 1, justifyContent: 'space-evenly' },
+  row: { paddingVertical: spacing.xs },
+  column: { paddingHorizontal: spacing.xs },
+  swatchRing: {
+    padding: 2,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colours.disabled,
+  },
+  swatch: { width: 28, height: 28, borderRadius: radii.pill },
+  badge: {
+    ...text.tab,
+    position: 'absolute',
+    right: 5,
+    bottom: 6,
+    minWidth: 14,
+    paddingHorizontal: 3,
+    overflow: 'hidden',
+    borderRadius: 7,
+    textAlign: 'center',
+    pointerEvents: 'none',
+    color: colours.white,
+    backgroundColor: colours.ink,
+  },
+});

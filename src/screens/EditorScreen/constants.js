@@ -1,0 +1,21 @@
+// Measures and names that the Editor's parts share.
+
+export const TOOL_BUTTON = 50;
+
+/** A window lower than this, lying on its side, has its controls at the sides. */
+export const SHORT_WINDOW = 500;
+
+export const LOUPE = {
+  size: 120,
+  border: 6,
+  colourBand: 8,
+  lift: 96,
+  magnification: 6,
+  largestPixel: 12,
+};
+
+export const PAINT_TOOLS = [
+  { tool: 'brush', label: 'Brush', icon: 'brush-outline' },
+  { tool: 'eraser', label: 'Eraser', icon: 'eraser' },
+  { tool: 'smudge', label: 'Smudge', icon: 'finger-print' },
+];

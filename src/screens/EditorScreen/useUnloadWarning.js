@@ -1,0 +1,2 @@
+// A phone app has no page to close: going to the background saves instead.
+export function useUnloadWarning() {}
