@@ -56,5 +56,5 @@ export function createBlurrer(surface, brush) {
     };
   }
 
-  return { begin, movesPaint: true, capShare: 1, tightestTurn: 0.55, pixelWork: 4 };
+  return { begin, widestSketch: 0, capShare: 1, tightestTurn: 0.55, pixelWork: 4 };
 }

@@ -25,7 +25,7 @@ const EASTWARDS = headingAt(0);
  * and begun again. A ribbon folds over on the inside of a turn that is tighter than its own width.
  */
 export function createRibbon(surface, painter) {
-  const { capShare, tightestTurn = Infinity } = painter;
+  const { capShare, tightestTurn = Infinity, widestSketch = Infinity } = painter;
 
   function paint(state, from, to, heading, cap = 0, flags = null) {
     const entry = cap ? heading : state.heading;
@@ -85,10 +85,10 @@ export function createRibbon(surface, painter) {
       else paintEnds(state, tip, null);
     },
 
-    /** Stands in for the way to a nearby pen with one stretched cap, if the brush leaves paint to show. */
+    /** Stands in for the way to a nearby pen with one stretched cap, up to the painter's `widestSketch` radius. */
     sketchTo(state, pen) {
       const { tip, heading } = state;
-      if (heading && !painter.movesPaint)
+      if (heading && pen.radius <= widestSketch)
         paint(state, tip, tip, heading, BLUNTEST_CAP + gapBetween(tip, pen) / tip.radius);
     },
 

@@ -79,7 +79,7 @@ export function createSoftTip(surface, brush) {
   const hardness = brush.hardness / 100;
   const addDab = createDabber(surface, brush.flow, nib);
   // Soft dabs can lie further apart before the gaps between them show, and grain hides them too.
-  const share = Math.min(0.2, lerp(0.05, 0.17, 1 - hardness) + (0.3 * brush.grain) / 100);
+  const share = Math.min(0.2, lerp(0.05, 0.2, 1 - hardness) + (0.3 * brush.grain) / 100);
   return {
     stamp: (state, dab, weight) => addDab(dab, hardness, weight * dab.amount * dab.load ** 3),
     closestSpacing: share,

@@ -6,6 +6,7 @@ import { roundShape } from './roundShape';
 
 const EDGE_PIXEL_WORK = 6;
 const ROW_WORK = 30;
+const WIDEST_SKETCHED_WASH = 64;
 const WORTH_CROPPING_RADIUS = 8;
 
 /** How far a tip reaches from its centre, in radii. */
@@ -73,5 +74,11 @@ export function createSolidTip(surface, brush) {
     });
   }
 
-  return { sweep, stamp: (state, dab) => sweep(state, dab, dab), closestSpacing: 0.05 };
+  /** A wide wash lies under the pen already, and its rim is dear to draw twice. */
+  function sketchTo(state, pen) {
+    if (nib || !brush.wetEdge || pen.radius <= WIDEST_SKETCHED_WASH)
+      sweep(state, state.anchor, pen);
+  }
+
+  return { sweep, sketchTo, stamp: (state, dab) => sweep(state, dab, dab), closestSpacing: 0.05 };
 }

@@ -112,6 +112,7 @@ export function createWetMixer(surface, brush, colour, patternSeed) {
 /** One painter that mixes colour and then lays `bristles` in it. */
 export const wetBristles = (mixer, bristles) => ({
   capShare: bristles.capShare,
+  widestSketch: 64,
   pixelWork: mixer.pixelWork + bristles.pixelWork,
   begin(state, piece) {
     const mixRun = mixer.begin(state, piece);
@@ -136,5 +137,5 @@ export function wetTip(surface, mixer, tip, reach) {
     mixUnder(state, from, to);
     tip.sweep(state, from, to);
   }
-  return { ...tip, stamp, sweep: tip.sweep && sweep };
+  return { ...tip, sketchTo: null, stamp, sweep: tip.sweep && sweep };
 }
