@@ -18,3 +18,5 @@ export function penWentUp() {
 export async function whenPenIsUp() {
   while (lifted) await lifted;
 }
+
+export const isPenDown = () => lifted !== null;

@@ -1,0 +1,118 @@
+// The live picture: shows an artwork, and paints strokes onto its active layer frame by frame.
+import { penWentDown, penWentUp } from '../../utils/penActivity';
+import { breathe } from '../pacing';
+import { canvasRect } from '../tiles/rects';
+import { createLiveStroke } from './liveStroke';
+import { createMosaic } from './mosaic';
+import { createPaper } from './paper';
+import { createRefresher } from './refresher';
+import { createRehearsal } from './rehearsal';
+import { isCrispAt } from './sampling';
+import { createScene } from './scene';
+
+export function createEasel(core, { width, onError }) {
+  const { graphics } = core;
+  const listeners = new Set();
+  const onChange = () => listeners.forEach((listener) => listener());
+  const mosaic = createMosaic(core, width);
+  const refresher = createRefresher(core, { mosaic, onChange, onError });
+  const paper = createPaper(graphics);
+  let scene = null;
+  let stroke = null;
+  let rehearsal = null;
+  let rehearsed = null; // how the rehearsal was last asked to look
+  let isRehearsing = false;
+
+  function dropRehearsal() {
+    rehearsal?.dispose();
+    rehearsal = null;
+  }
+
+  function rehearse(change) {
+    if (rehearsal?.artwork !== scene.artwork || rehearsal.layerId !== change.layerId) {
+      dropRehearsal();
+      rehearsal = createRehearsal(core, scene.artwork, change.layerId);
+      rehearsal.recorded.then(onChange, onError);
+    }
+    rehearsed = change;
+  }
+
+  async function finishStroke() {
+    await stroke.lift();
+    while (stroke.advance()) await breathe();
+    return stroke.result();
+  }
+
+  return {
+    // `change` is `{ layerId, opacity, matrix }`, shown without being applied.
+    show(artwork, activeId, change) {
+      if (scene?.artwork !== artwork || scene.activeId !== activeId) {
+        scene = createScene(core, artwork, activeId);
+        refresher.show(scene);
+      }
+      isRehearsing = Boolean(change);
+      if (change) rehearse(change);
+      onChange();
+    },
+
+    // Paints a trace on the active layer. When the pen lifts, `commit` gets the layer's new tile map.
+    async paint(trace, options, commit) {
+      const { artwork, activeLayer: layer } = scene;
+      let painted = null;
+      dropRehearsal();
+      stroke = createLiveStroke(core, { artwork, layer, trace, options, onLoaded: onChange });
+      trace.onSamples = onChange;
+      penWentDown();
+      onChange();
+      try {
+        if (await trace.ended) painted = await finishStroke();
+      } finally {
+        stroke = null;
+        penWentUp();
+        refresher.endLive(() => painted && commit(painted));
+      }
+    },
+
+    // True while it wants another frame.
+    frame(timeMs) {
+      if (!stroke) return false;
+      const hasMore = stroke.advance(timeMs);
+      stroke.forEachChanged(refresher.showLive);
+      return hasMore;
+    },
+
+    // `canvas` is transparent, and in canvas coordinates. `zoom` is device pixels per canvas pixel.
+    draw(canvas, { zoom, visibleRect }) {
+      if (!scene) return;
+      const area = canvasRect(scene.artwork);
+      refresher.prefer(visibleRect);
+      // A finished rehearsal stays up until the real tiles have caught up with it.
+      if (!isRehearsing && refresher.isCurrent()) dropRehearsal();
+      canvas.save();
+      canvas.clipRect(area, graphics.ClipOp.Intersect, false);
+      if (rehearsal?.isReady) rehearsal.draw(canvas, rehearsed);
+      else mosaic.draw(canvas, visibleRect ?? area, isCrispAt(zoom));
+      paper.drawBehind(canvas, scene.artwork.paper, zoom);
+      canvas.restore();
+    },
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    // Whether the screen shows the latest change, flattened or not.
+    isCurrent: () => (isRehearsing ? rehearsal.isReady : refresher.isCurrent()),
+
+    // Resolves when every tile is flattened and ready for a stroke.
+    whenSettled: () => Promise.all([refresher.whenIdle(), rehearsal?.recorded]),
+
+    async dispose() {
+      scene = null;
+      listeners.clear();
+      await Promise.all([refresher.stop(), rehearsal?.dispose()]);
+      mosaic.dispose();
+      paper.dispose();
+    },
+  };
+}

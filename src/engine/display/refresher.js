@@ -1,0 +1,151 @@
+// Keeps the mosaic up to date. A changed tile shows at once as its folded layers, which the graphics
+// chip stacks; between strokes it is flattened to one image, and made ready for the next stroke.
+import { whenPenIsUp } from '../../utils/penActivity';
+import { singleTileRecipe } from '../layers/recipe';
+import { tileRect } from '../tiles/grid';
+import { overlaps } from '../tiles/rects';
+import { MAX_SCREEN_IMAGES, changedKeys } from './scene';
+
+export function createRefresher(core, { mosaic, onChange, onError }) {
+  const { tiles, flats, pace } = core;
+  const outdated = new Set(); // showing an earlier picture
+  const unflattened = new Set();
+  const cold = new Set(); // not ready for a stroke
+  const live = new Map(); // key → the source under the brush
+  const fetching = new Set();
+  let scene;
+  let visibleRect;
+  let working = null;
+  let isStopped = false;
+
+  const loadAll = (ids) =>
+    Promise.all(ids.filter(Boolean).map((id) => tiles.load(id, { forPainting: true })));
+
+  const holdingScene = (held, work) =>
+    tiles.holding(
+      held.artwork.layers.map((layer) => layer.tiles),
+      work,
+    );
+
+  function showFlat(key) {
+    const flat = flats.find(key, scene.wholeRecipe(key));
+    if (flat === undefined || !mosaic.set(key, singleTileRecipe(flat))) return false;
+    outdated.delete(key);
+    unflattened.delete(key);
+    return true;
+  }
+
+  function showFolded(key) {
+    const recipe = scene.foldedRecipe(key, live.get(key));
+    if (!recipe || !mosaic.set(key, recipe)) return false;
+    outdated.delete(key);
+    return true;
+  }
+
+  function invalidate(keys) {
+    const hasRoom = keys.length * scene.foldedLayers.length <= MAX_SCREEN_IMAGES;
+    for (const key of keys) {
+      for (const backlog of [outdated, unflattened, cold]) backlog.add(key);
+      if (!showFlat(key) && hasRoom) showFolded(key);
+    }
+    if (keys.length > 0) startWork();
+    onChange();
+  }
+
+  async function flatten(key, started) {
+    const recipe = started.wholeRecipe(key);
+    if (flats.find(key, recipe) === undefined) {
+      await started.fold(key);
+      await flats.flatten(key, recipe, started.foldedRecipe(key) ?? recipe);
+    }
+    // A stored composite that cannot be read is only a cache, and is made again.
+    await loadAll([flats.find(key, recipe)]).catch((error) => {
+      if (!flats.forget(key, recipe)) throw error;
+    });
+    if (scene === started && !live.has(key) && !isStopped && showFlat(key)) onChange();
+  }
+
+  async function warm(key, started) {
+    await loadAll(await started.fold(key));
+    if (scene !== started) return;
+    cold.delete(key);
+    // Besides what is in use, one earlier picture is kept for undo.
+    flats.find(key, scene.wholeRecipe(key));
+    flats.keepNewest(key, scene.standIns.length + 2);
+  }
+
+  function nextKey(backlog) {
+    if (visibleRect) {
+      for (const key of backlog) if (overlaps(visibleRect, tileRect(key))) return key;
+    }
+    return backlog.values().next().value;
+  }
+
+  async function work() {
+    for (;;) {
+      await pace();
+      await whenPenIsUp();
+      const backlog = [outdated, unflattened, cold].find(({ size }) => size > 0);
+      if (!backlog || isStopped) break;
+      const [key, started] = [nextKey(backlog), scene];
+      try {
+        await holdingScene(started, () => (backlog === cold ? warm : flatten)(key, started));
+      } catch (error) {
+        for (const each of [outdated, unflattened, cold]) each.delete(key);
+        onError(error);
+      }
+    }
+    working = null;
+  }
+
+  function startWork() {
+    working ??= work();
+  }
+
+  // A stroke has reached a tile that is not ready, so this cannot wait for the pen to lift.
+  async function fetchForStroke(key) {
+    if (fetching.has(key)) return;
+    fetching.add(key);
+    try {
+      await holdingScene(scene, async () => loadAll(await scene.fold(key)));
+      if (live.has(key) && !isStopped && showFolded(key)) onChange();
+    } catch (error) {
+      onError(error);
+    }
+    fetching.delete(key);
+  }
+
+  return {
+    show(next) {
+      const keys = changedKeys(scene, next);
+      scene = next;
+      invalidate(keys);
+    },
+
+    showLive(key, pixels) {
+      for (const backlog of [outdated, unflattened]) backlog.delete(key);
+      live.set(key, { pixels });
+      if (!showFolded(key)) fetchForStroke(key);
+    },
+
+    // `commit` puts the stroke into the artwork, if it is kept, so the screen never shows it missing.
+    endLive(commit) {
+      const keys = [...live.keys()];
+      const before = scene;
+      live.clear();
+      commit();
+      if (scene === before) invalidate(keys);
+      else invalidate(keys.filter((key) => !cold.has(key)));
+    },
+
+    prefer(rect) {
+      visibleRect = rect;
+    },
+    isCurrent: () => outdated.size === 0,
+    whenIdle: () => working,
+    stop() {
+      isStopped = true;
+      return working;
+    },
+  };
+}

@@ -1,0 +1,49 @@
+// Moves pixels between byte arrays, Skia images and PNG files.
+import { Refusal } from '../Refusal';
+import { TILE_SIZE } from './grid';
+
+// Always named in full, as a phone's default byte order can be BGRA.
+const pixelFormat = ({ AlphaType, ColorType }, width, height, alphaType = AlphaType.Premul) => ({
+  width,
+  height,
+  colorType: ColorType.RGBA_8888,
+  alphaType,
+});
+
+// Skia objects are freed by hand. This frees one once `use` has returned.
+export function using(resource, use) {
+  try {
+    return use(resource);
+  } finally {
+    resource.dispose();
+  }
+}
+
+// `pixels` are premultiplied RGBA, and fill their buffer.
+export function imageFromPixels(graphics, pixels, width = TILE_SIZE, height = TILE_SIZE) {
+  const { Skia } = graphics;
+  return using(Skia.Data.fromBytes(pixels), (data) =>
+    Skia.Image.MakeImage(pixelFormat(graphics, width, height), data, width * 4),
+  );
+}
+
+// Reads only the header, so the size can be checked before any memory is spent. Null if unreadable.
+export function imageFromFile({ Skia }, bytes) {
+  // A phone's Skia reads a view's whole buffer.
+  const whole = bytes.byteLength === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes);
+  return using(Skia.Data.fromBytes(whole), (data) => Skia.Image.MakeImageFromEncoded(data));
+}
+
+export function newSurface(graphics, width, height) {
+  const surface = graphics.makeSurface(width, height);
+  if (!surface) throw new Refusal(`Not enough memory for a picture of ${width} × ${height} pixels`);
+  return surface;
+}
+
+export const readPixels = (graphics, canvas, { x, y, width, height }, alphaType) =>
+  canvas.readPixels(x, y, pixelFormat(graphics, width, height, alphaType));
+
+export const pngBytes = ({ ImageFormat }, image) => image.encodeToBytes(ImageFormat.PNG);
+
+export const pngDataUri = ({ ImageFormat }, image) =>
+  `data:image/png;base64,${image.encodeToBase64(ImageFormat.PNG)}`;
