@@ -10,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { useGridColumns } from '../../hooks/useGridColumns';
 import { BlankSheet } from './components/BlankSheet';
 import { DraftCard } from './components/DraftCard';
+import { OpenFile } from './components/OpenFile';
 import { DEFAULT_BLANK } from './constants';
 import { draftTitle } from './draftTexts';
 import { styles } from './styles';
@@ -71,6 +72,7 @@ export function DraftsScreen() {
               label="Custom size"
               onPress={() => drafts.setIsChoosingBlank(true)}
             />
+            <OpenFile onOpen={open} />
           </View>
         }
         ListEmptyComponent={
