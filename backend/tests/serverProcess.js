@@ -15,8 +15,8 @@ async function spawnServer(settings) {
   if (!url) throw new Error('The server did not start');
   child.stdout.resume();
   /** Gives the exit code. */
-  const close = async () => {
-    child.kill('SIGTERM');
+  const close = async (signal = 'SIGTERM') => {
+    child.kill(signal);
     return (await exited)[0];
   };
   return { url, close };

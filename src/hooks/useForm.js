@@ -73,3 +73,8 @@ export function useForm({ initial, checks, send, onSent }) {
 /** For a `send` to throw, when the message belongs beside one field. */
 export const fieldError = (field, message) =>
   Object.assign(new Error(message), { details: { field } });
+
+/** A `catch` handler that puts the message of the server's error `code` beside `field`. */
+export const blameField = (field, code) => (error) => {
+  throw error.code === code ? fieldError(field, error.message) : error;
+};

@@ -5,6 +5,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { GuestWorkQuestion } from '../components/GuestWorkQuestion';
 import { colours, fonts } from '../constants/theme';
 import { renderHeader } from './AppHeader';
 import { routes } from './routes';
@@ -51,6 +52,7 @@ export function AppNavigator() {
           <Stack.Screen key={name} name={name} {...screenProps} />
         ))}
       </Stack.Navigator>
+      <GuestWorkQuestion />
     </NavigationContainer>
   );
 }

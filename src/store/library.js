@@ -1,10 +1,13 @@
 // What an artist collects: custom brushes and the palette.
 import { createSlice } from '@reduxjs/toolkit';
 import { MAX_PALETTE_COLOURS } from '../../rules/colour';
+import { userChanged } from './account/actions';
+
+const EMPTY = { brushes: [], palette: [] };
 
 const library = createSlice({
   name: 'library',
-  initialState: { brushes: [], palette: [] },
+  initialState: EMPTY,
   reducers: {
     libraryLoaded: (state, { payload }) => payload,
     paletteColourAdded({ palette }, { payload: hex }) {
@@ -25,6 +28,7 @@ const library = createSlice({
       state.brushes = state.brushes.filter((brush) => brush.id !== id);
     },
   },
+  extraReducers: (builder) => builder.addCase(userChanged, () => EMPTY),
 });
 
 export const {

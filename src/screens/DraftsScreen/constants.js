@@ -31,3 +31,11 @@ export const SYNC_ICONS = {
   synced: { name: 'cloud-done-outline', colour: colours.success },
   conflict: { name: 'warning', colour: colours.danger },
 };
+
+export const SHELVES = [
+  { shelf: 'mine', label: 'Mine' },
+  { shelf: 'shared', label: 'Shared' },
+];
+
+/** How often the screen asks the server for news while it is in view. */
+export const LOOK_INTERVAL_MS = 10000;

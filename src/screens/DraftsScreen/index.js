@@ -7,16 +7,20 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
 import { Fab } from '../../components/Fab';
 import { Screen } from '../../components/Screen';
+import { SignInPrompt } from '../../components/SignInPrompt';
 import { useGridColumns } from '../../hooks/useGridColumns';
 import { BlankSheet } from './components/BlankSheet';
+import { ConflictSheet } from './components/ConflictSheet';
 import { DraftCard } from './components/DraftCard';
 import { OpenFile } from './components/OpenFile';
-import { DEFAULT_BLANK } from './constants';
-import { draftTitle } from './draftTexts';
+import { ShareSheet } from './components/ShareSheet';
+import { SyncNotices } from './components/SyncNotices';
+import { DEFAULT_BLANK, SHELVES } from './constants';
+import { deletionQuestion } from './draftTexts';
 import { styles } from './styles';
 import { useDraftsScreen } from './useDraftsScreen';
 
-function NoDrafts({ status, onNew, onRetry }) {
+function NoDrafts({ status, shelf, isGuest, onNew, onRetry }) {
   if (status === 'loading') {
     return <ActivityIndicator aria-label="Loading drafts" style={styles.loading} />;
   }
@@ -31,6 +35,16 @@ function NoDrafts({ status, onNew, onRetry }) {
       />
     );
   }
+  if (shelf === 'shared' && isGuest) return <SignInPrompt reason="Sign in to draw with friends" />;
+  if (shelf === 'shared') {
+    return (
+      <EmptyState
+        icon="people-outline"
+        title="No shared drafts"
+        hint="Invite friends with the button in the corner of a draft. Their invitations show here too."
+      />
+    );
+  }
   return (
     <EmptyState
       icon="brush-outline"
@@ -42,15 +56,53 @@ function NoDrafts({ status, onNew, onRetry }) {
   );
 }
 
+function GridHeader({ drafts }) {
+  return (
+    <>
+      <View style={styles.header}>
+        <View style={styles.chips}>
+          {SHELVES.map(({ shelf, label }) => (
+            <ChoiceChip
+              key={shelf}
+              label={label}
+              selected={drafts.shelf === shelf}
+              onPress={() => drafts.setShelf(shelf)}
+            />
+          ))}
+        </View>
+        {drafts.shelf === 'mine' && (
+          <View style={styles.chips}>
+            <ChoiceChip
+              icon="resize-outline"
+              label="Custom size"
+              onPress={() => drafts.setIsChoosingBlank(true)}
+            />
+            <OpenFile onOpen={drafts.open} />
+          </View>
+        )}
+      </View>
+      <SyncNotices />
+    </>
+  );
+}
+
 export function DraftsScreen() {
   const drafts = useDraftsScreen();
-  const { items, open, askToDelete, doomed } = drafts;
+  const { items, open, share, askToDelete, doomed } = drafts;
   const { columns, cardWidth, padding, gap } = useGridColumns();
   const startDefault = () => drafts.startBlank(DEFAULT_BLANK);
 
   const renderCard = useCallback(
-    ({ item }) => <DraftCard draft={item} width={cardWidth} onOpen={open} onDelete={askToDelete} />,
-    [cardWidth, open, askToDelete],
+    ({ item }) => (
+      <DraftCard
+        draft={item}
+        width={cardWidth}
+        onOpen={open}
+        onShare={share}
+        onDelete={askToDelete}
+      />
+    ),
+    [cardWidth, open, share, askToDelete],
   );
 
   return (
@@ -65,18 +117,15 @@ export function DraftsScreen() {
         windowSize={5}
         columnWrapperStyle={{ gap }}
         contentContainerStyle={[styles.grid, { paddingHorizontal: padding, gap }]}
-        ListHeaderComponent={
-          <View style={styles.starters}>
-            <ChoiceChip
-              icon="resize-outline"
-              label="Custom size"
-              onPress={() => drafts.setIsChoosingBlank(true)}
-            />
-            <OpenFile onOpen={open} />
-          </View>
-        }
+        ListHeaderComponent={<GridHeader drafts={drafts} />}
         ListEmptyComponent={
-          <NoDrafts status={drafts.status} onNew={startDefault} onRetry={drafts.retry} />
+          <NoDrafts
+            status={drafts.status}
+            shelf={drafts.shelf}
+            isGuest={drafts.isGuest}
+            onNew={startDefault}
+            onRetry={drafts.retry}
+          />
         }
       />
       {items.length > 0 && <Fab label="New" onPress={startDefault} />}
@@ -86,12 +135,18 @@ export function DraftsScreen() {
         onStart={drafts.startBlank}
         onClose={() => drafts.setIsChoosingBlank(false)}
       />
+      {drafts.shared && <ShareSheet draft={drafts.shared} onClose={drafts.closeSharing} />}
+      {drafts.disputed && (
+        <ConflictSheet
+          draft={drafts.disputed}
+          onEdit={drafts.editDisputed}
+          onClose={drafts.closeDispute}
+        />
+      )}
       <ConfirmDialog
         destructive
         visible={Boolean(doomed)}
-        title="Delete this draft?"
-        message={doomed && `“${draftTitle(doomed)}” will be gone for good.`}
-        confirmLabel="Delete"
+        {...(doomed && deletionQuestion(doomed, drafts.doomedStatus))}
         onConfirm={drafts.confirmDelete}
         onCancel={() => askToDelete(null)}
       />

@@ -2,10 +2,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { checkEmail, checkPassword } from '../../../rules/account';
-import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useAttempt } from '../../hooks/useAttempt';
+import { blameField, useForm } from '../../hooks/useForm';
 import { selectIsExpired, selectUser } from '../../store/account/selectors';
 import { continueAsGuest, signIn } from '../../store/account/session';
-import { showToast } from '../../store/toast';
 
 const CHECKS = {
   email: checkEmail,
@@ -21,30 +21,26 @@ export function useSignIn() {
 
   const startAt = (screen) => navigation.reset({ routes: [{ name: 'Tabs', params: { screen } }] });
 
-  async function send(credentials) {
-    const { isSameUser } = await dispatch(signIn(credentials));
-    // An expired session may have interrupted a drawing or a form, which still waits below.
-    const wasInterrupted = isSameUser && navigation.getState().routes.length > 2;
-    if (wasInterrupted) navigation.goBack();
-    else startAt('Feed');
-  }
-
-  async function chooseGuest() {
-    try {
-      await dispatch(continueAsGuest());
-    } catch (error) {
-      dispatch(showToast(error.message));
-      return;
-    }
-    if (!user && navigation.canGoBack()) navigation.goBack();
-    else startAt('Drafts');
-  }
-
-  const form = useCheckedForm({
+  const form = useForm({
+    initial: { email: user?.email ?? '', password: '' },
     checks: CHECKS,
-    initial: { email: user?.email ?? '' },
-    fieldOfCode: { wrong_credentials: 'password' },
-    send,
+    send: (credentials) =>
+      dispatch(signIn(credentials)).catch(blameField('password', 'wrong_credentials')),
+    onSent({ isSameUser }) {
+      // An expired session may have interrupted a drawing or a form, which still waits below.
+      const wasInterrupted = isSameUser && navigation.getState().routes.length > 2;
+      if (wasInterrupted) navigation.goBack();
+      else startAt('Feed');
+    },
   });
+
+  const { attempt } = useAttempt();
+  const chooseGuest = () =>
+    attempt(async () => {
+      await dispatch(continueAsGuest());
+      if (!user && navigation.canGoBack()) navigation.goBack();
+      else startAt('Drafts');
+    });
+
   return { form, isExpired, chooseGuest };
 }

@@ -1,6 +1,6 @@
 // The stored drafts of one scope (a guest or an account): list, open, copy, move and delete.
 import { newId } from '../../utils/newId';
-import { imageUri, listFiles } from '../files';
+import { imageUri, listFiles, readFile } from '../files';
 import {
   draftFolder,
   isInUse,
@@ -54,9 +54,14 @@ export async function listDrafts(scope) {
   return newestFirst(summaries.filter(Boolean));
 }
 
-// Resolves to an address for <Image>, or null.
-export const thumbnailUri = async (scope, { id, thumbnailId }) =>
-  thumbnailId ? imageUri(partPath(draftFolder(scope, id), 'thumbnail', thumbnailId)) : null;
+const fromThumbnail =
+  (read) =>
+  async (scope, { id, thumbnailId }) =>
+    thumbnailId ? read(partPath(draftFolder(scope, id), 'thumbnail', thumbnailId)) : null;
+
+// Each takes a summary. They resolve to an address for <Image> and to PNG bytes, or to null.
+export const thumbnailUri = fromThumbnail(imageUri);
+export const readThumbnail = fromThumbnail(readFile);
 
 // Whether any session, in any tab, has the draft open.
 export const isDraftOpen = async (scope, id) =>

@@ -2,23 +2,33 @@
 import {
   fetchOwnUser,
   requestAccountDeletion,
+  requestPasswordChange,
   requestSignIn,
   requestSignOut,
 } from '../../services/auth';
 import { beginSession, endSession } from '../../services/client';
-import { readAccount, writeAccount } from '../../storage/account';
+import { readAccount, rewriteUser, writeAccount } from '../../storage/account';
 import { readDeviceKey, removeDeviceKey, writeDeviceKey } from '../../storage/deviceKey';
-import { removeMediaFiles } from '../../storage/mediaFiles';
+import { eraseScope } from '../../sync/eraseScope';
 import { monitorReach } from '../../sync/reach';
+import { closeEditor } from '../editor';
 import { accountErased, userChanged } from './actions';
+import { offerGuestWork } from './guestWork';
+import { loadLibrary } from './librarySync';
 import { selectUser } from './selectors';
 import { reachChanged, signInCauseChanged, userRefreshed } from './slice';
+import { resumeSync, startSync, stopSync, syncEverything } from './syncing';
 
-/** Ends every call and timer of the account, and leaves what is stored as it is. */
-export const disconnect = () => (dispatch, getState, running) => {
+const hangUp = () => (dispatch, getState, running) => {
   endSession();
   running.stopReach?.();
   running.stopReach = null;
+};
+
+/** Ends every call and timer of the account. Resolves once nothing more will be stored for it. */
+export const disconnect = () => (dispatch) => {
+  dispatch(hangUp());
+  return dispatch(stopSync());
 };
 
 /** Takes a newer copy of the signed-in user's record. */
@@ -27,40 +37,49 @@ export const profileUpdated = (profile) => async (dispatch, getState) => {
   if (known?.id !== profile.id) return;
   const user = { ...known, ...profile };
   dispatch(userRefreshed(user));
-  // Another tab may have signed out or in since, and that choice stands.
-  if ((await readAccount())?.user?.id === user.id) await writeAccount(user);
+  await rewriteUser(user);
 };
 
 const expire = () => (dispatch) => {
-  dispatch(disconnect());
+  dispatch(hangUp());
   dispatch(signInCauseChanged('expired'));
 };
 
 const connect = (credentials) => (dispatch, getState, running) => {
+  dispatch(hangUp());
   beginSession({ ...credentials, onExpired: () => dispatch(expire()) });
   dispatch(reachChanged(true));
-  running.stopReach = monitorReach((isOnline) => dispatch(reachChanged(isOnline)));
+  running.stopReach = monitorReach((isOnline) => {
+    dispatch(reachChanged(isOnline));
+    if (isOnline) dispatch(resumeSync());
+  });
 };
 
 const enterScope = (user) => async (dispatch) => {
+  dispatch(stopSync());
   dispatch(userChanged(user));
+  if (user) dispatch(startSync());
+  await dispatch(loadLibrary());
+};
+
+// The editor's drawing belongs to the scope that is about to be left.
+const leaveEditor = () => async (dispatch, getState) => {
+  if (getState().editor.status === 'closed') return;
+  const { saved } = await dispatch(closeEditor());
+  if (!saved) throw new Error('Your open drawing could not be saved. Go back to it first.');
 };
 
 export const restoreSession = () => async (dispatch) => {
   const account = await readAccount();
-  await dispatch(enterScope(account?.user ?? null));
+  const user = account?.user ?? null;
+  const deviceKey = user && (await readDeviceKey(user.id));
+  if (deviceKey) dispatch(connect({ userId: user.id, deviceKey }));
+  await dispatch(enterScope(user));
   if (!account) dispatch(signInCauseChanged('no-choice'));
-  if (!account?.user) return;
-
-  const userId = account.user.id;
-  const deviceKey = await readDeviceKey(userId);
-  if (!deviceKey) {
-    dispatch(expire());
-    return;
-  }
-  dispatch(connect({ userId, deviceKey }));
+  if (user && !deviceKey) dispatch(expire());
+  if (!deviceKey) return;
   // The stored record serves until the server answers.
-  fetchOwnUser(userId)
+  fetchOwnUser(user.id)
     .then((profile) => dispatch(profileUpdated(profile)))
     .catch(() => {});
 };
@@ -70,38 +89,47 @@ export const signIn = (credentials) => async (dispatch, getState) => {
   const { token, user, deviceKey } = await requestSignIn(credentials);
   const previous = selectUser(getState());
   const isSameUser = previous?.id === user.id;
+  if (!isSameUser) await dispatch(leaveEditor());
   await writeDeviceKey(user.id, deviceKey);
   await writeAccount(user);
   if (previous && !isSameUser) await removeDeviceKey(previous.id);
 
-  dispatch(disconnect());
-  if (isSameUser) dispatch(userRefreshed(user));
-  // The screens that `userChanged` wakes make calls at once.
+  // First, since the screens that `userChanged` wakes make calls at once.
   dispatch(connect({ userId: user.id, deviceKey, token }));
-  if (!isSameUser) await dispatch(enterScope(user));
   dispatch(signInCauseChanged(null));
+  if (isSameUser) {
+    dispatch(userRefreshed(user));
+    dispatch(syncEverything());
+  } else {
+    await dispatch(enterScope(user));
+    await dispatch(offerGuestWork());
+  }
   return { isSameUser };
 };
 
-/** The account's drafts and queue stay stored, out of sight, until it signs in again. */
+/** Signs out. The account's drafts and queue stay stored, out of sight, until it signs in again. */
 export const continueAsGuest = () => async (dispatch, getState) => {
   const user = selectUser(getState());
+  if (user) await dispatch(leaveEditor());
   await writeAccount(null);
   if (user) {
     // Sent before the session ends, but not waited for: signing out works offline too.
     requestSignOut().catch(() => {});
-    dispatch(disconnect());
-    await removeDeviceKey(user.id);
+    dispatch(hangUp());
     await dispatch(enterScope(null));
+    await removeDeviceKey(user.id);
   }
   dispatch(signInCauseChanged(null));
 };
 
+export const changePassword = (passwords) => () => requestPasswordChange(passwords);
+
 export const deleteAccount = (password) => async (dispatch, getState) => {
-  const { id } = selectUser(getState());
+  const { id: scope } = selectUser(getState());
   await requestAccountDeletion(password);
-  dispatch(disconnect());
+  const stopped = dispatch(disconnect());
   await dispatch(continueAsGuest());
-  await removeMediaFiles(id);
-  dispatch(accountErased(id));
+  await stopped;
+  await eraseScope(scope);
+  dispatch(accountErased(scope));
 };

@@ -1,16 +1,20 @@
 // One draft in the grid. A tap opens it; a long press or its bin asks to delete it.
 import { memo } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { Icon } from '../../../components/Icon';
 import { RoundButton } from '../../../components/RoundButton';
 import { colours, radii, shadows, sizes, spacing, text } from '../../../constants/theme';
-import { changedWhen, draftTitle } from '../draftTexts';
+import { selectDraftSync } from '../../../store/account/selectors';
+import { draftDetail, draftTitle } from '../draftTexts';
+import { cornerDisc } from '../styles';
 import { DraftThumbnail } from './DraftThumbnail';
 import { SyncBadge } from './SyncBadge';
 
-export const DraftCard = memo(function DraftCard({ draft, width, onOpen, onDelete }) {
+export const DraftCard = memo(function DraftCard({ draft, width, onOpen, onShare, onDelete }) {
   const title = draftTitle(draft);
-  const detail = draft.damaged ? 'Tap to see why' : changedWhen(draft.updatedAt);
+  const status = useSelector((state) => selectDraftSync(state, draft.id));
+  const detail = draftDetail(draft, status);
   return (
     <View style={[styles.card, { width }]}>
       <Pressable
@@ -30,7 +34,22 @@ export const DraftCard = memo(function DraftCard({ draft, width, onOpen, onDelet
           </Text>
         </View>
       </Pressable>
-      <SyncBadge draftId={draft.id} />
+      <SyncBadge syncState={status.syncState} />
+      {!draft.damaged && (
+        <RoundButton
+          label={`${status.isOwner ? 'Invite friends to' : 'People in'} ${title}`}
+          onPress={() => onShare(draft)}
+          style={styles.share}
+        >
+          <View style={cornerDisc}>
+            <Icon
+              name={status.isShared ? 'people' : 'person-add-outline'}
+              size={sizes.smallIcon}
+              colour={status.isShared ? colours.selectedText : colours.muted}
+            />
+          </View>
+        </RoundButton>
+      )}
       <RoundButton
         label={`Delete draft ${title}`}
         onPress={() => onDelete(draft)}
@@ -53,5 +72,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colours.barRule,
   },
+  share: { position: 'absolute', top: 0, left: 0 },
   bin: { position: 'absolute', right: 0, bottom: spacing.xs },
 });

@@ -1,26 +1,14 @@
 // A draft's picture, read from storage only while its card is near the screen.
-import { useEffect, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
 import { Icon } from '../../../components/Icon';
 import { colours, sizes } from '../../../constants/theme';
-import { loadThumbnail } from '../../../store/drafts';
+import { useDraftThumbnail } from '../useDraftThumbnail';
 
-export function DraftThumbnail({ draft, side }) {
-  const dispatch = useDispatch();
-  const [uri, setUri] = useState(null);
-
-  useEffect(() => {
-    let isCurrent = true;
-    dispatch(loadThumbnail(draft)).then((loaded) => isCurrent && setUri(loaded));
-    return () => {
-      isCurrent = false;
-    };
-  }, [dispatch, draft]);
-
+export function DraftThumbnail({ draft, side, style }) {
+  const uri = useDraftThumbnail(draft);
   const square = { width: side, height: side };
   return (
-    <View aria-hidden style={[styles.frame, square]}>
+    <View aria-hidden style={[styles.frame, square, style]}>
       {draft.damaged && (
         <Icon name="alert-circle-outline" size={sizes.emptyIcon} colour={colours.muted} />
       )}

@@ -9,7 +9,7 @@ import { PanelField } from './PanelField';
 
 const LEFT_TO_RIGHT = { start: { x: 0, y: 0 }, end: { x: 1, y: 0 } };
 
-export function CredentialsForm({ fieldProps, formError, isSending, submit }) {
+export function CredentialsForm({ textField, failure, isSending, submit }) {
   const passwordInput = useRef(null);
   const [isRevealed, setIsRevealed] = useState(false);
 
@@ -33,7 +33,7 @@ export function CredentialsForm({ fieldProps, formError, isSending, submit }) {
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => passwordInput.current.focus()}
-        {...fieldProps('email')}
+        {...textField('email')}
       />
       <PanelField
         ref={passwordInput}
@@ -43,11 +43,11 @@ export function CredentialsForm({ fieldProps, formError, isSending, submit }) {
         enterKeyHint="go"
         onSubmitEditing={submit}
         accessory={revealButton}
-        {...fieldProps('password')}
+        {...textField('password')}
       />
-      {formError ? (
+      {failure ? (
         <Text role="alert" style={styles.error}>
-          {formError}
+          {failure}
         </Text>
       ) : null}
       <Pressable

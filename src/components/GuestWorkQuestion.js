@@ -1,0 +1,30 @@
+// Asks, once after signing in, whether to move what a guest made into the account.
+import { useDispatch, useSelector } from 'react-redux';
+import { useAttempt } from '../hooks/useAttempt';
+import { leaveGuestWork, takeGuestWork } from '../store/account/guestWork';
+import { selectGuestWork } from '../store/account/selectors';
+import { ConfirmDialog } from './ConfirmDialog';
+
+function describe({ draftCount, hasLibrary }) {
+  const drafts = draftCount > 0 && `${draftCount} ${draftCount === 1 ? 'draft' : 'drafts'}`;
+  return [drafts, hasLibrary && 'saved brushes or colours'].filter(Boolean).join(' and ');
+}
+
+export function GuestWorkQuestion() {
+  const dispatch = useDispatch();
+  const work = useSelector(selectGuestWork);
+  const { attempt, isBusy } = useAttempt();
+  if (!work) return null;
+  return (
+    <ConfirmDialog
+      visible
+      title="Bring your guest work along?"
+      message={`This device has ${describe(work)} made as a guest. What you move into your account syncs. What you leave shows again when you sign out.`}
+      confirmLabel="Move"
+      cancelLabel="Leave"
+      loading={isBusy}
+      onConfirm={() => attempt(() => dispatch(takeGuestWork()))}
+      onCancel={() => dispatch(leaveGuestWork())}
+    />
+  );
+}
