@@ -21,7 +21,7 @@ export function GuestWorkQuestion() {
       title="Bring your guest work along?"
       message={`This device has ${describe(work)} made as a guest. What you move into your account syncs. What you leave shows again when you sign out.`}
       confirmLabel="Move"
-      cancelLabel="Leave"
+      cancelLabel="Leave it"
       loading={isBusy}
       onConfirm={() => attempt(() => dispatch(takeGuestWork()))}
       onCancel={() => dispatch(leaveGuestWork())}

@@ -1,5 +1,6 @@
 // Downloads a revision, and lets it replace the local draft only once all of it has arrived.
 import { newLayer } from '../engine';
+import { whenPenIsUp } from '../utils/penActivity';
 import { downloadLayers, tilesSignature } from './layerTransfer';
 import { contentOf, inWorkspace, isSameContent, stampOf } from './trackedDraft';
 
@@ -44,6 +45,7 @@ export function pull(draft, remote, { stamp, beforeReplacing }) {
     if (stampOf(record) !== stamp) return false;
     const held = heldBitmaps(record, draft.note.bitmaps);
     const save = await downloadSave({ scope, engine, remote, held });
+    await whenPenIsUp();
     if (await draft.isInEditor()) return false;
     await beforeReplacing?.();
 

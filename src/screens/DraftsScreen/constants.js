@@ -37,5 +37,5 @@ export const SHELVES = [
   { shelf: 'shared', label: 'Shared' },
 ];
 
-/** How often the screen asks the server for news while it is in view. */
-export const LOOK_INTERVAL_MS = 10000;
+/** How often the screen asks the server for news while in view. Each look lists every draft. */
+export const lookIntervalMs = (draftCount) => Math.max(10000, 200 * draftCount);

@@ -13,7 +13,7 @@ import { syncDrafts } from '../../store/account/syncing';
 import { refreshDrafts, selectDraftList } from '../../store/drafts';
 import { showToast } from '../../store/toast';
 import { newId } from '../../utils/newId';
-import { LOOK_INTERVAL_MS } from './constants';
+import { lookIntervalMs } from './constants';
 
 const isOnShelf = (shelf, { isOwner = true, isShared = false } = {}) =>
   shelf === 'shared' ? isShared || !isOwner : isOwner;
@@ -36,10 +36,14 @@ export function useDraftsScreen() {
     useCallback(() => {
       if (scope) dispatch(refreshDrafts());
       if (isGuest) return undefined;
-      dispatch(syncDrafts());
-      const timer = setInterval(() => dispatch(syncDrafts()), LOOK_INTERVAL_MS);
-      return () => clearInterval(timer);
-    }, [dispatch, scope, isGuest]),
+      let timer;
+      function look() {
+        dispatch(syncDrafts());
+        timer = setTimeout(look, lookIntervalMs(selectDraftList(store.getState()).items.length));
+      }
+      look();
+      return () => clearTimeout(timer);
+    }, [dispatch, store, scope, isGuest]),
   );
 
   const shelved = useMemo(

@@ -10,7 +10,7 @@ import { styles } from './styles';
 import { useSignIn } from './useSignIn';
 
 const EXPIRED_TEXT = 'Please sign in again. Your drafts are safe on this device.';
-const NEWCOMER_TEXT = `New here? Choose a password of ${PASSWORD_LENGTH.min} or more characters, and signing in makes your account.`;
+const NEWCOMER_TEXT = `New here? Signing in makes your account. Use a password of ${PASSWORD_LENGTH.min} or more characters.`;
 
 export function SignInScreen() {
   const { form, isExpired, chooseGuest } = useSignIn();

@@ -6,7 +6,7 @@ import { whenPenIsUp } from '../../utils/penActivity';
 import { draftSaved, readOnlyChanged, reopenEditor } from '../editor';
 import { selectCanSync, selectDraftSync, selectIsSharedDraft } from './selectors';
 
-export const UPLOAD_INTERVAL_MS = 30000;
+const UPLOAD_INTERVAL_MS = 30000;
 
 const idInEditor = ({ editor }) =>
   editor.status === 'opening' || editor.status === 'open' ? editor.draftId : null;

@@ -40,7 +40,9 @@ export const syncEverything = () => (dispatch) => {
 export const resumeSync =
   () =>
   (dispatch, getState, { sync }) => {
-    if (!sync?.queue.isBackingOff()) dispatch(syncEverything());
+    dispatch(checkOpenDraft());
+    dispatch(exchangeLibrary());
+    if (!sync?.queue.isBackingOff()) dispatch(syncDrafts());
   };
 
 export const startSync = () => (dispatch, getState, running) => {

@@ -3,13 +3,14 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { OnlineOnly } from '../../../components/OnlineOnly';
+import { Picture } from '../../../components/Picture';
 import { PillButton } from '../../../components/PillButton';
 import { Sheet } from '../../../components/Sheet';
 import { text } from '../../../constants/theme';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { selectDraftSync } from '../../../store/account/selectors';
 import { settleConflict } from '../../../store/account/sharing';
-import { DraftThumbnail } from './DraftThumbnail';
+import { useDraftThumbnail } from '../useDraftThumbnail';
 import { TwoVersions } from './TwoVersions';
 
 const PICTURE_SIDE = 160;
@@ -23,11 +24,12 @@ const WORDS = {
   ],
   locked: ({ holderName }) => [
     `${holderName} is editing`,
-    'Your changes are saved here, and wait until they have finished. Or you can take them as a draft of your own.',
+    `Your changes are safe here, and will sync when ${holderName} has finished. Or you can keep them as a draft of your own.`,
   ],
 };
 
 function OwnCopyChoice({ draft, cause, isBusy, settle }) {
+  const uri = useDraftThumbnail(draft);
   const [isDiscarding, setIsDiscarding] = useState(false);
   const choice = cause === 'locked' ? 'other' : 'gone';
   const keepButton = (
@@ -35,7 +37,7 @@ function OwnCopyChoice({ draft, cause, isBusy, settle }) {
   );
   return (
     <>
-      <DraftThumbnail draft={draft} side={PICTURE_SIDE} style={styles.picture} />
+      <Picture uri={uri} label="This device" style={styles.picture} />
       {cause === 'locked' ? <OnlineOnly>{keepButton}</OnlineOnly> : keepButton}
       <PillButton
         variant={isDiscarding ? 'danger' : 'secondary'}
@@ -79,4 +81,6 @@ export function ConflictSheet({ draft, onEdit, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({ picture: { alignSelf: 'center' } });
+const styles = StyleSheet.create({
+  picture: { alignSelf: 'center', width: PICTURE_SIDE, height: PICTURE_SIDE },
+});

@@ -4,11 +4,11 @@ import { Icon } from '../../../components/Icon';
 import { colours, sizes } from '../../../constants/theme';
 import { useDraftThumbnail } from '../useDraftThumbnail';
 
-export function DraftThumbnail({ draft, side, style }) {
+export function DraftThumbnail({ draft, side }) {
   const uri = useDraftThumbnail(draft);
   const square = { width: side, height: side };
   return (
-    <View aria-hidden style={[styles.frame, square, style]}>
+    <View aria-hidden style={[styles.frame, square]}>
       {draft.damaged && (
         <Icon name="alert-circle-outline" size={sizes.emptyIcon} colour={colours.muted} />
       )}
