@@ -74,14 +74,15 @@ function readEntries(bytes) {
   return entries;
 }
 
-/** Resolves to a `tiles` map. `addPng` stores one tile and resolves to its id. */
+/** Resolves to a `tiles` map. `addPng(png, key)` stores one tile and resolves to its id. */
 export async function unpackBitmap(bytes, addPng) {
   const tiles = {};
   for (const { column, row, start, length } of readEntries(bytes)) {
     // A copy, since Skia on a phone ignores a view's offset.
     const png = bytes.slice(start, start + length);
     if (!isIntactPng(png)) throw damaged();
-    tiles[tileKey(column, row)] = await addPng(png);
+    const key = tileKey(column, row);
+    tiles[key] = await addPng(png, key);
   }
   return tiles;
 }

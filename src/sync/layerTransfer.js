@@ -53,17 +53,32 @@ export async function uploadLayers(engine, layers, options = {}) {
   return layerRecords(layers, uploaded);
 }
 
-/** Resolves to layers with tiles. `held` maps the media keys that need no download to their tiles. */
-export async function downloadLayers(engine, records, options = {}) {
-  const { held = new Map(), ...mediaOptions } = options;
+const isSameBytes = (a, b) => a.length === b.length && a.every((byte, at) => byte === b[at]);
+
+// A tile that keeps its id is not decoded, stored or composited again.
+const addUnlessKept = (engine, earlierTiles) => async (png, key) => {
+  const id = earlierTiles?.[key];
+  const earlier = id && (await engine.tiles.encoded(id).catch(() => null));
+  if (!earlier || !isSameBytes(earlier, png)) return engine.tiles.addEncoded(png);
+  await whenPenIsUp();
+  return id;
+};
+
+/**
+ * Resolves to layers with tiles. `earlier` lists this engine's layers of an older revision, each
+ * with its `bitmapKey` if it has one. Other options are those of `downloadMedia`.
+ */
+export async function downloadLayers(engine, records, { earlier = [], ...mediaOptions } = {}) {
+  const held = new Map(earlier.map(({ bitmapKey, tiles }) => [bitmapKey, tiles]));
   const layers = [];
   for (const { bitmapKey, ...record } of records) {
     if (bitmapKey && !held.has(bitmapKey)) {
       await whenPenIsUp();
       const bytes = await downloadMedia(bitmapKey, mediaOptions);
-      held.set(bitmapKey, await unpackBitmap(bytes, engine.tiles.addEncoded));
+      const addPng = addUnlessKept(engine, earlier.find(({ id }) => id === record.id)?.tiles);
+      held.set(bitmapKey, await unpackBitmap(bytes, addPng));
     }
-    layers.push(newLayer({ ...settingsOf(record), tiles: held.get(bitmapKey) ?? {} }));
+    layers.push(newLayer({ ...settingsOf(record), tiles: bitmapKey ? held.get(bitmapKey) : {} }));
   }
   return layers;
 }

@@ -6,16 +6,13 @@ import { contentOf, inWorkspace, isSameContent, stampOf } from './trackedDraft';
 
 export const membersOf = ({ owner, collaborators }) => ({ owner, collaborators });
 
-// The local layers whose pixels the server already knows by a key.
-function heldBitmaps(record, bitmaps) {
-  const layers = record?.artwork.layers ?? [];
-  return new Map(layers.map((layer) => [bitmaps[tilesSignature(layer)], layer.tiles]));
-}
+const layersWithKeys = (record, bitmaps) =>
+  record?.artwork.layers.map((layer) => ({ ...layer, bitmapKey: bitmaps[tilesSignature(layer)] }));
 
 /** Resolves to the fields of a local save. */
-export async function downloadSave({ scope, engine, remote, held }) {
+export async function downloadSave({ scope, engine, remote, earlier }) {
   const { width, height, paper, title, challenge, updatedAt } = remote;
-  const downloaded = await downloadLayers(engine, remote.layers, { scope, held });
+  const downloaded = await downloadLayers(engine, remote.layers, { scope, earlier });
   const layers = downloaded.length > 0 ? downloaded : [newLayer()];
   return { artwork: { width, height, paper, layers }, title, challenge, updatedAt };
 }
@@ -43,8 +40,8 @@ export function pull(draft, remote, { stamp, beforeReplacing }) {
   return inWorkspace(scope, id, async (workspace) => {
     const { engine, record } = workspace;
     if (stampOf(record) !== stamp) return false;
-    const held = heldBitmaps(record, draft.note.bitmaps);
-    const save = await downloadSave({ scope, engine, remote, held });
+    const earlier = layersWithKeys(record, draft.note.bitmaps);
+    const save = await downloadSave({ scope, engine, remote, earlier });
     await whenPenIsUp();
     if (await draft.isInEditor()) return false;
     await beforeReplacing?.();

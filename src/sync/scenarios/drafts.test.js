@@ -166,6 +166,21 @@ describe('a download', () => {
     expect(await strokesOfAll(a)).toEqual([[0, 1, 2]]);
   });
 
+  test('keeps the tiles of a changed layer that did not change', async () => {
+    const { a, b, id } = await twoDevices();
+    const tilesOnB = () =>
+      b.app.inWorkspace(
+        b.app.selectScope(b.state),
+        id,
+        ({ record }) => record.artwork.layers[0].tiles,
+      );
+    const before = await tilesOnB();
+    await a.draw(11, id);
+    await a.sync();
+    expect(await strokesOfAll(b)).toEqual([[0, 11]]);
+    expect(await tilesOnB()).toMatchObject(before);
+  });
+
   test('never replaces a draft that is being drawn on', async () => {
     const { a, b, id } = await twoDevices();
     await b.open(id);
