@@ -38,7 +38,7 @@ function OpenChallenges({ onChoose }) {
   );
 }
 
-function ChallengeLink({ challenge, error, onChange }) {
+function ChallengeLink({ challenge, onChange }) {
   const [isChoosing, setChoosing] = useState(false);
   const title = challenge?.title ?? 'None';
 
@@ -53,7 +53,7 @@ function ChallengeLink({ challenge, error, onChange }) {
   }
 
   return (
-    <FormPart label="Challenge" error={error}>
+    <FormPart label="Challenge">
       <LinkRow icon="trophy-outline" title={title} label={`Challenge: ${title}`} onPress={open} />
       {challenge ? (
         <PillButton variant="text" label="Remove the link" onPress={() => onChange(null)} />
@@ -86,7 +86,6 @@ export function DrawingFields({ form }) {
       />
       <ChallengeLink
         challenge={form.values.challenge}
-        error={form.errors.challenge}
         onChange={(challenge) => form.change({ challenge })}
       />
     </>

@@ -13,7 +13,7 @@ export function FormScreen({ form, submitLabel, isReady = true, status, children
   return (
     <CommunityScreen>
       <Column>{children}</Column>
-      <ActionBar failure={hasErrors ? 'Check the marked fields above' : form.failure}>
+      <ActionBar failure={hasErrors ? 'Check the marked fields' : form.failure}>
         {status}
         <OnlineOnly>
           <PillButton
