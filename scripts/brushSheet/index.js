@@ -1,7 +1,7 @@
 // `npm run brush-sheet`: paints the brush sheet and the README's picture into docs/images.
 const path = require('node:path');
 const sharp = require('sharp');
-const { replay } = require('./runReplay');
+const { replay } = require('../replay/run');
 const { painting } = require('./painting');
 const { brushSheet } = require('./sheet');
 

@@ -30,7 +30,12 @@ const OPERATIONS = {
 };
 
 // `tileFiles` has newTileId, readTile and writeTile. `onSpillError` may free storage, or must throw.
-export function createEngine({ graphics, tileFiles, budgetBytes = TILE_BUDGET_BYTES, onSpillError }) {
+export function createEngine({
+  graphics,
+  tileFiles,
+  budgetBytes = TILE_BUDGET_BYTES,
+  onSpillError,
+}) {
   const workbench = createWorkbench(graphics);
   const codec = createTileCodec(graphics, workbench);
   const tiles = createTileStore({ codec, files: tileFiles, budgetBytes });

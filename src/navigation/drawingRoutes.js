@@ -1,2 +1,11 @@
 // The routes for drawing.
-export const drawingRoutes = [];
+import { EditorScreen } from '../screens/EditorScreen';
+
+export const drawingRoutes = [
+  {
+    name: 'Editor',
+    component: EditorScreen,
+    // iOS's swipe back would take strokes that run from left to right.
+    options: { headerShown: false, gestureEnabled: false, fullScreenGestureEnabled: false },
+  },
+];

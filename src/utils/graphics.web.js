@@ -1,4 +1,4 @@
-// Skia as the engine is handed it, in a browser and in replay. CanvasKit must have loaded first.
+// Skia as the engine is handed it, in a browser. CanvasKit must have loaded first.
 import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web';
 import { makeDirectSurface } from './directSurface';
 import * as enums from './skiaEnums';

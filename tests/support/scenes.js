@@ -1,6 +1,6 @@
 // Paints many small scenes in one run of replay, and measures the pictures.
 const { gesture, line } = require('../../scripts/brushSheet/gestures');
-const { replay } = require('../../scripts/brushSheet/runReplay');
+const { replay } = require('../../scripts/replay/run');
 
 const CANVAS = { width: 640, height: 512 };
 const MIDDLE = [CANVAS.width / 2, CANVAS.height / 2];

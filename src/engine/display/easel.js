@@ -1,4 +1,5 @@
 // The live picture: shows an artwork, and paints strokes onto its active layer frame by frame.
+import { nextTask } from '../../utils/nextTask';
 import { penWentDown, penWentUp } from '../../utils/penActivity';
 import { breathe } from '../pacing';
 import { canvasRect } from '../tiles/rects';
@@ -101,8 +102,15 @@ export function createEasel(core, { width, onError }) {
       return () => listeners.delete(listener);
     },
 
-    // Whether the screen shows the latest change, flattened or not.
-    isCurrent: () => (isRehearsing ? rehearsal.isReady : refresher.isCurrent()),
+    isPainting: () => stroke !== null,
+
+    // A promise while the stroke is waiting for tiles from storage.
+    whenLoaded: () => stroke?.whenLoaded() ?? refresher.whenFetched(),
+
+    // Resolves when the screen shows the latest change, flattened or not.
+    async whenCurrent() {
+      while (!refresher.isCurrent()) await nextTask();
+    },
 
     // Resolves when every tile is flattened and ready for a stroke.
     whenSettled: () => Promise.all([refresher.whenIdle(), rehearsal?.recorded]),

@@ -30,7 +30,8 @@ export function createLiveStroke({ tiles }, { artwork, layer, trace, options, on
 
   function cover({ x, y }, margin) {
     const { left, top, right, bottom } = covered;
-    if (x - margin >= left && y - margin >= top && x + margin <= right && y + margin <= bottom) return;
+    if (x - margin >= left && y - margin >= top && x + margin <= right && y + margin <= bottom)
+      return;
     const snap = (value, round) => round(value / TILE_SIZE) * TILE_SIZE;
     covered.left = Math.min(left, snap(x - margin, Math.floor));
     covered.top = Math.min(top, snap(y - margin, Math.floor));
@@ -50,8 +51,10 @@ export function createLiveStroke({ tiles }, { artwork, layer, trace, options, on
     const samples = trace.samples.splice(0);
     for (const sample of samples) {
       const { x, y } = sample;
-      // A curve swings out by less than the distance between its samples.
-      cover(sample, stroke.reach + Math.abs(x - previous.x) + Math.abs(y - previous.y));
+      // A curve swings out by less than half the distance between its samples.
+      const margin = stroke.reach + (Math.abs(x - previous.x) + Math.abs(y - previous.y)) / 2;
+      cover(previous, margin);
+      cover(sample, margin);
       touchedCanvas ||= x >= 0 && y >= 0 && x < width && y < height;
       previous = sample;
     }
@@ -64,6 +67,8 @@ export function createLiveStroke({ tiles }, { artwork, layer, trace, options, on
       takeSamples();
       return loadingCount === 0 && stroke.advance(timeMs);
     },
+
+    whenLoaded: () => (loadingCount > 0 ? Promise.all(loads) : null),
 
     forEachChanged(visit) {
       for (const key of stroke.takeChangedKeys()) visit(key, stroke.tiles.get(key));

@@ -15,7 +15,12 @@ export function createPaper(graphics) {
   const checks = Uint8Array.from([...LIGHT, ...DARK, ...DARK, ...LIGHT]);
   using(imageFromPixels(graphics, checks, 2, 2), (image) =>
     using(
-      image.makeShaderOptions(TileMode.Repeat, TileMode.Repeat, FilterMode.Nearest, MipmapMode.None),
+      image.makeShaderOptions(
+        TileMode.Repeat,
+        TileMode.Repeat,
+        FilterMode.Nearest,
+        MipmapMode.None,
+      ),
       (shader) => checkerPaint.setShader(shader),
     ),
   );

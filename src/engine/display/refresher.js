@@ -12,8 +12,9 @@ export function createRefresher(core, { mosaic, onChange, onError }) {
   const unflattened = new Set();
   const cold = new Set(); // not ready for a stroke
   const live = new Map(); // key → the source under the brush
-  const fetching = new Set();
+  const fetching = new Map();
   let scene;
+  let lastInvalidated = [];
   let visibleRect;
   let working = null;
   let isStopped = false;
@@ -43,6 +44,7 @@ export function createRefresher(core, { mosaic, onChange, onError }) {
   }
 
   function invalidate(keys) {
+    lastInvalidated = keys;
     const hasRoom = keys.length * scene.foldedLayers.length <= MAX_SCREEN_IMAGES;
     for (const key of keys) {
       for (const backlog of [outdated, unflattened, cold]) backlog.add(key);
@@ -104,8 +106,6 @@ export function createRefresher(core, { mosaic, onChange, onError }) {
 
   // A stroke has reached a tile that is not ready, so this cannot wait for the pen to lift.
   async function fetchForStroke(key) {
-    if (fetching.has(key)) return;
-    fetching.add(key);
     try {
       await holdingScene(scene, async () => loadAll(await scene.fold(key)));
       if (live.has(key) && !isStopped && showFolded(key)) onChange();
@@ -125,17 +125,16 @@ export function createRefresher(core, { mosaic, onChange, onError }) {
     showLive(key, pixels) {
       for (const backlog of [outdated, unflattened]) backlog.delete(key);
       live.set(key, { pixels });
-      if (!showFolded(key)) fetchForStroke(key);
+      if (!showFolded(key) && !fetching.has(key)) fetching.set(key, fetchForStroke(key));
     },
 
     // `commit` puts the stroke into the artwork, if it is kept, so the screen never shows it missing.
     endLive(commit) {
       const keys = [...live.keys()];
-      const before = scene;
       live.clear();
+      lastInvalidated = [];
       commit();
-      if (scene === before) invalidate(keys);
-      else invalidate(keys.filter((key) => !cold.has(key)));
+      invalidate(keys.filter((key) => !lastInvalidated.includes(key)));
     },
 
     prefer(rect) {
@@ -143,9 +142,10 @@ export function createRefresher(core, { mosaic, onChange, onError }) {
     },
     isCurrent: () => outdated.size === 0,
     whenIdle: () => working,
+    whenFetched: () => (fetching.size > 0 ? Promise.all(fetching.values()) : null),
     stop() {
       isStopped = true;
-      return working;
+      return Promise.all([working, ...fetching.values()]);
     },
   };
 }

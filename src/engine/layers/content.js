@@ -12,7 +12,12 @@ export async function contentBounds({ tiles, eachTile }, layer) {
   const keys = Object.keys(layer.tiles);
   if (keys.length === 0) return null;
   const extent = keys.map(tileRect).reduce(union);
-  const inner = { x: extent.x + 1, y: extent.y + 1, width: extent.width - 2, height: extent.height - 2 };
+  const inner = {
+    x: extent.x + 1,
+    y: extent.y + 1,
+    width: extent.width - 2,
+    height: extent.height - 2,
+  };
   const isInner = (key) => encloses(inner, tileRect(key));
   // With the rim done first, the inner tiles seldom need reading.
   keys.sort((a, b) => isInner(a) - isInner(b));
@@ -61,7 +66,14 @@ export async function tilesFromImage(core, image, x, y, { onProgress, ...size } 
   const draw = (canvas) =>
     place.width === whole.width && place.height === whole.height
       ? canvas.drawImage(decoded, x, y, paint)
-      : canvas.drawImageRectOptions(decoded, whole, place, FilterMode.Linear, MipmapMode.Linear, paint);
+      : canvas.drawImageRectOptions(
+          decoded,
+          whole,
+          place,
+          FilterMode.Linear,
+          MipmapMode.Linear,
+          paint,
+        );
   try {
     return await drawTiles(core, keysInRect(place), () => draw, onProgress);
   } finally {

@@ -8,7 +8,10 @@ const roundEvenly = (value) => Math.sign(value) * Math.round(Math.abs(value));
 export const isLossless = ({ degrees, scale }) => scale === 1 && degrees % 90 === 0;
 
 // A matrix is [a, b, c, d, e, f], for x' = ax + by + c and y' = dx + ey + f.
-export const mapPoint = ([a, b, c, d, e, f], x, y) => ({ x: a * x + b * y + c, y: d * x + e * y + f });
+export const mapPoint = ([a, b, c, d, e, f], x, y) => ({
+  x: a * x + b * y + c,
+  y: d * x + e * y + f,
+});
 
 export function mapRect(matrix, { x, y, width, height }) {
   const corners = [x, x + width].flatMap((across) =>

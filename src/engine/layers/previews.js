@@ -24,7 +24,8 @@ export function createPreviews(core) {
   return {
     adoptComposite(artwork, composite) {
       const groups = shownGroups(artwork.layers);
-      for (const [key, id] of Object.entries(composite)) flats.remember(key, recipeAt(groups, key), id);
+      for (const [key, id] of Object.entries(composite))
+        flats.remember(key, recipeAt(groups, key), id);
     },
 
     // The flattened tiles. Any that `shouldStop` leaves no time for are missing, which is harmless.
@@ -39,7 +40,11 @@ export function createPreviews(core) {
     // PNG bytes, or null if `shouldStop` cut it short. References stay out, as it may be shared.
     async thumbnail(artwork, shouldStop) {
       const rect = canvasRect(artwork);
-      draftRendering ??= createRendering(core, { rect, maxSide: THUMBNAIL_SIDE, paper: artwork.paper });
+      draftRendering ??= createRendering(core, {
+        rect,
+        maxSide: THUMBNAIL_SIDE,
+        paper: artwork.paper,
+      });
       if (!(await draftRendering.update(exportedLayers(artwork), { shouldStop }))) return null;
       return using(draftRendering.snapshot(), (image) => pngBytes(graphics, image));
     },

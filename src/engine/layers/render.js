@@ -45,7 +45,8 @@ export function createRendering(core, { rect, maxSide = Infinity, paper = null }
     canvas.clear(background);
     const paint = compositor.paintFor('normal');
     if (scale === 1) canvas.drawImage(image, place.x, place.y, paint);
-    else canvas.drawImageOptions(image, place.x, place.y, FilterMode.Linear, MipmapMode.Linear, paint);
+    else
+      canvas.drawImageOptions(image, place.x, place.y, FilterMode.Linear, MipmapMode.Linear, paint);
     canvas.restore();
     image.dispose();
   }

@@ -22,7 +22,8 @@ export function createTileCodec(graphics, workbench) {
   }
 
   return {
-    encode: (pixels) => using(imageFromPixels(graphics, pixels), (tile) => pngBytes(graphics, tile)),
+    encode: (pixels) =>
+      using(imageFromPixels(graphics, pixels), (tile) => pngBytes(graphics, tile)),
     decode({ encoding, bytes }) {
       if (encoding === 'png') return decodePng(bytes);
       if (bytes.length !== TILE_BYTES) throw damaged();

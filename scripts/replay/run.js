@@ -6,7 +6,7 @@ const path = require('node:path');
 const { promisify } = require('node:util');
 const { readPixels } = require('../../tests/support/pixels');
 
-const REPLAY = path.join(__dirname, '../replay/index.js');
+const REPLAY = path.join(__dirname, 'index.js');
 
 /** Gives the result of each step in `steps`, and `picture(file)` for the pixels of an exported PNG. */
 async function replay(script, { nodeFlags = '' } = {}) {

@@ -1,0 +1,96 @@
+// What each replay step asks of the editor.
+import fs from 'node:fs';
+import { completeBrush } from '../../../rules/brush';
+import { readHex } from '../../../rules/colour';
+import { newLayer, presetNamed } from '../../../src/engine';
+import { exportOpenRaster, importOpenRaster } from '../../../src/store/drafts/openRaster';
+import * as editor from '../../../src/store/editor';
+import { brushChosen, colourChosen } from '../../../src/store/tools/slice';
+import { LAYER_FIELDS } from './checks';
+import { replayStroke } from './stroke';
+
+const fieldsOf = (step) =>
+  Object.fromEntries(Object.entries(step).filter(([name]) => name !== 'do'));
+const readBytes = (file) => new Uint8Array(fs.readFileSync(file));
+const plainly =
+  (thunk) =>
+  (step, { dispatch }) =>
+    dispatch(thunk());
+
+function pngOptions({ layer: index }, { layers }) {
+  if (index === undefined) return {};
+  if (!layers[index]) throw new Error(`there is no layer ${index}`);
+  return { layers: [newLayer({ tiles: layers[index].tiles })], paper: null };
+}
+
+export const STEPS = {
+  brush(step, { dispatch }) {
+    const { preset, ...settings } = fieldsOf(step);
+    dispatch(brushChosen(completeBrush({ ...presetNamed(preset), ...settings })));
+  },
+  colour: ({ hex }, { dispatch }) => void dispatch(colourChosen(readHex(hex))),
+  stroke: replayStroke,
+  undo: plainly(editor.undo),
+  redo: plainly(editor.redo),
+  pick: ({ x, y }, { dispatch }) => dispatch(editor.pickColour({ x, y })),
+  addLayer: plainly(editor.addLayer),
+  duplicateLayer: plainly(editor.duplicateLayer),
+  deleteLayer: plainly(editor.deleteLayer),
+  clearLayer: plainly(editor.clearLayer),
+  mergeDown: plainly(() => editor.mergeDown({ confirmed: true })),
+  selectLayer: ({ index }, context) =>
+    context.dispatch(editor.selectLayer(context.editor().artwork.layers[index]?.id)),
+  moveLayer: ({ index }, context) =>
+    context.dispatch(editor.moveLayer({ id: context.editor().selectedLayerId, index })),
+  setLayer: (step, context) =>
+    context.dispatch(editor.setLayer({ ...fieldsOf(step), id: context.editor().selectedLayerId })),
+
+  layers(step, context) {
+    const { artwork, selectedLayerId } = context.editor();
+    const listed = (layer) =>
+      Object.fromEntries(Object.keys(LAYER_FIELDS).map((name) => [name, layer[name]]));
+    return {
+      layers: artwork.layers.map(listed),
+      selected: artwork.layers.findIndex(({ id }) => id === selectedLayerId),
+      width: artwork.width,
+      height: artwork.height,
+    };
+  },
+
+  async transform(step, { dispatch }) {
+    const { mirror, ...fields } = fieldsOf(step);
+    const begun = await dispatch(editor.beginTransform());
+    if (begun.refused) return begun;
+    const mirrors = { mirrorX: mirror === 'horizontal', mirrorY: mirror === 'vertical' };
+    dispatch(editor.transformChanged({ ...fields, ...mirrors }));
+    const confirmed = await dispatch(editor.confirmTransform());
+    dispatch(editor.cancelTransform());
+    return confirmed;
+  },
+
+  importImage: ({ file, reference }, { dispatch, locate }) =>
+    dispatch(editor.importPhoto({ bytes: readBytes(locate(file)), reference })),
+
+  async open({ file }, { dispatch, locate }) {
+    const { draftId, ...result } = await dispatch(importOpenRaster(readBytes(locate(file))));
+    return draftId ? { ...result, ...(await dispatch(editor.openEditor({ draftId }))) } : result;
+  },
+
+  async export(step, context) {
+    const isPng = /\.png$/i.test(step.file);
+    const options = pngOptions(step, context.editor().artwork);
+    const { bytes, ...result } = await context.dispatch(
+      isPng ? editor.exportPng(options) : exportOpenRaster(),
+    );
+    if (bytes) fs.writeFileSync(context.locate(step.file), bytes);
+    return result;
+  },
+
+  async reopen(step, { dispatch, editor: current }) {
+    if (!(await dispatch(editor.saveDraft())).saved) return { refused: current().saveError };
+    const startMs = performance.now();
+    await dispatch(editor.reopenEditor(() => {}));
+    await dispatch(editor.getEasel()).whenCurrent();
+    return { openMs: performance.now() - startMs };
+  },
+};

@@ -1,0 +1,2 @@
+// Replay paints with the browser's Skia.
+export { getGraphics } from './graphics.web';
