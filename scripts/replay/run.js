@@ -22,7 +22,7 @@ async function replay(script, { nodeFlags = '' } = {}) {
     for (const name of await fs.readdir(folder)) {
       if (name.endsWith('.png')) files.set(name, await fs.readFile(path.join(folder, name)));
     }
-    return { steps: JSON.parse(stdout).steps, picture: (name) => readPixels(files.get(name)) };
+    return { ...JSON.parse(stdout), picture: (name) => readPixels(files.get(name)) };
   } finally {
     await fs.rm(folder, { recursive: true });
   }

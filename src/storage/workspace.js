@@ -24,17 +24,18 @@ export async function openWorkspace(scope, draftId, engineOptions) {
 
   const sweep = () => session.sweep(tiles.liveIds());
 
-  // Previews give way to a pen that goes down; the pixels are stored all the same.
+  // Previews give way to a pen that goes down, and to a tile that cannot be read.
+  // The pixels are stored all the same.
   async function store({ artwork, ...fields }, options) {
-    const composite = await previews.composite(artwork, isPenDown);
+    const composite = await previews.composite(artwork, isPenDown).catch(() => ({}));
     return tiles.holding([composite], async () => {
-      const thumbnail = await previews.thumbnail(artwork, isPenDown);
+      const thumbnail = await previews.thumbnail(artwork, isPenDown).catch(() => undefined);
       await tiles.persist(tileIdsOf({ artwork, composite }));
       const { title, challenge } = session.record ?? {};
       const record = { title, challenge, ...fields, artwork, composite, thumbnail };
       const outcome = await session.commit(record, options);
       retainSaved();
-      return { ...outcome, hasThumbnail: Boolean(thumbnail) };
+      return { ...outcome, owesThumbnail: thumbnail === null };
     });
   }
 

@@ -14,7 +14,12 @@ import { STEPS } from './steps';
 // Autosave goes by the strokes' own time here, so that it never falls inside a timed step.
 const AUTOSAVE_MS = 30000;
 
-async function replay(scriptFile) {
+const storedBytes = (folder) =>
+  fs
+    .readdirSync(folder, { recursive: true })
+    .reduce((total, name) => total + fs.statSync(path.join(folder, name)).size, 0);
+
+async function replay(scriptFile, folder) {
   const script = JSON.parse(new TextDecoder().decode(fs.readFileSync(scriptFile)));
   const locate = (file) => path.resolve(path.dirname(scriptFile), file);
   checkScript(script);
@@ -34,6 +39,7 @@ async function replay(scriptFile) {
   const context = { dispatch, getState, locate, editor: () => getState().editor };
   const steps = [];
   let unsavedMs = 0;
+  let peakBytes = 0;
   for (const [index, step] of script.steps.entries()) {
     const startMs = performance.now();
     try {
@@ -49,13 +55,18 @@ async function replay(scriptFile) {
     if (unsavedMs < AUTOSAVE_MS) continue;
     unsavedMs = 0;
     await dispatch(saveDraft());
+    peakBytes = Math.max(peakBytes, storedBytes(folder));
   }
-  return { steps, peakMemoryMb: Math.round(process.resourceUsage().maxRSS / 1024) };
+  return {
+    steps,
+    peakMemoryMb: Math.round(process.resourceUsage().maxRSS / 1024),
+    peakStorageMb: Math.round(Math.max(peakBytes, storedBytes(folder)) / 2 ** 20),
+  };
 }
 
 const [scriptFile, folder] = process.argv.slice(2);
 setRoot(folder);
-replay(scriptFile).then(
+replay(scriptFile, folder).then(
   (report) => console.log(JSON.stringify(report)),
   (error) => {
     console.error(`${path.basename(scriptFile)}: ${error.message}`);

@@ -14,7 +14,6 @@ import { createScene } from './scene';
 export function createEasel(core, { width, onError }) {
   const { graphics } = core;
   const listeners = new Set();
-  const onChange = () => listeners.forEach((listener) => listener());
   const mosaic = createMosaic(core, width);
   const refresher = createRefresher(core, { mosaic, onChange, onError });
   const paper = createPaper(graphics);
@@ -27,6 +26,13 @@ export function createEasel(core, { width, onError }) {
   function dropRehearsal() {
     rehearsal?.dispose();
     rehearsal = null;
+  }
+
+  function onChange() {
+    // A finished rehearsal stays up until the real tiles have caught up with it.
+    if (rehearsal && !isRehearsing && (refresher.isCurrent() || !rehearsal.isReady))
+      dropRehearsal();
+    listeners.forEach((listener) => listener());
   }
 
   function rehearse(change) {
@@ -87,8 +93,6 @@ export function createEasel(core, { width, onError }) {
       if (!scene) return;
       const area = canvasRect(scene.artwork);
       refresher.prefer(visibleRect);
-      // A finished rehearsal stays up until the real tiles have caught up with it.
-      if (!isRehearsing && refresher.isCurrent()) dropRehearsal();
       canvas.save();
       canvas.clipRect(area, graphics.ClipOp.Intersect, false);
       if (rehearsal?.isReady) rehearsal.draw(canvas, rehearsed);

@@ -4,7 +4,7 @@ import { keysInRect } from '../tiles/grid';
 import { canvasRect } from '../tiles/rects';
 
 // More images than this would not stay on a phone's graphics chip from one frame to the next.
-export const MAX_SCREEN_IMAGES = 800;
+export const MAX_SCREEN_IMAGES = 400;
 
 export function createScene({ flats }, artwork, activeId) {
   const groups = shownGroups(artwork.layers);

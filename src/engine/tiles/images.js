@@ -10,10 +10,10 @@ const pixelFormat = ({ AlphaType, ColorType }, width, height, alphaType = AlphaT
   alphaType,
 });
 
-// Skia objects are freed by hand. This frees one once `use` has returned.
-export function using(resource, use) {
+// Skia objects are freed by hand. This frees one once `work` has returned.
+export function using(resource, work) {
   try {
-    return use(resource);
+    return work(resource);
   } finally {
     resource.dispose();
   }

@@ -30,8 +30,8 @@ export const saveNow = (open) => (dispatch, getState) =>
       if (!selectHasUnsavedWork(getState()) && !open.owesThumbnail) return { saved: true };
       const { artwork, selectedLayerId } = getState().editor;
       try {
-        const { forked, hasThumbnail } = await workspace.save({ artwork, selectedLayerId });
-        open.owesThumbnail = !hasThumbnail;
+        const { forked, owesThumbnail } = await workspace.save({ artwork, selectedLayerId });
+        open.owesThumbnail = owesThumbnail;
         if (forked)
           dispatch(showToast('This draft changed elsewhere, so yours is now a separate draft'));
         dispatch(editorActions.draftSaved({ draftId: workspace.id, artwork }));
