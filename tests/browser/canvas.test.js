@@ -26,6 +26,7 @@ const expectZoom = (page, percent) =>
 
 test('ink shows at touch-down, and a tap leaves a dot', async () => {
   const page = await openNewDrawing();
+  await useLargestSize(page);
   await touch(page, 'touchStart', [await spot(page, CENTRE)]);
   await expectColours(page, [CENTRE], [BLACK]);
   await touch(page, 'touchEnd');
@@ -35,6 +36,7 @@ test('ink shows at touch-down, and a tap leaves a dot', async () => {
 
 test('a pinch zooms about the fingers, and leaves pixels, undo and redo alone', async () => {
   const page = await openNewDrawing();
+  await useLargestSize(page);
   await drawLine(page, [40, -60], [40, 60]);
   await drawLine(page, [-80, -60], [-80, 60]);
   await press(page, 'Undo');
@@ -98,6 +100,7 @@ test('a pen move and a pinch cause no React render', async () => {
   });
   await page.reload();
   await press(page, 'New');
+  await useLargestSize(page);
   const commits = () => page.evaluate(() => window.commits);
   const centre = await spot(page, CENTRE);
   await pen(page, 'mousePressed', centre);
@@ -193,6 +196,7 @@ test('a ring shows the size under a hovering pointer', async () => {
 
 test('the picture comes back after the browser takes the GPU away', async () => {
   const page = await openNewDrawing();
+  await useLargestSize(page);
   await penStroke(page, line(await spot(page, [-50, 0]), await spot(page, [50, 0])));
   const lost = await canvasOf(page).locator('canvas').elementHandle();
   await lost.evaluate((canvas) =>

@@ -6,9 +6,10 @@ const CRISP_ZOOM = 3;
 
 export const isCrispAt = (zoom) => zoom >= CRISP_ZOOM;
 
+// Zoomed out, one mipmap level keeps line art sharper than a mix of two.
 export function drawSampled({ FilterMode, MipmapMode }, canvas, image, { x, y }, crisp, paint) {
   if (crisp) canvas.drawImageOptions(image, x, y, FilterMode.Nearest, MipmapMode.None, paint);
-  else canvas.drawImageOptions(image, x, y, FilterMode.Linear, MipmapMode.Linear, paint);
+  else canvas.drawImageOptions(image, x, y, FilterMode.Linear, MipmapMode.Nearest, paint);
 }
 
 export const recordPicture = ({ Skia }, bounds, draw) =>

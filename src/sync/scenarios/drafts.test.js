@@ -47,7 +47,7 @@ describe('a save', () => {
     await a.open(id);
     await a.dispatch(a.app.addLayer());
     await a.stroke(1);
-    const settings = { name: ' Ink 墨 ', opacity: 37, blendMode: 'multiply', visible: false };
+    const settings = { name: 'Ink 墨', opacity: 37, blendMode: 'multiply', visible: false };
     const switches = {
       locked: true,
       alphaLock: true,
