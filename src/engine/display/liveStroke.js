@@ -1,5 +1,6 @@
 // Feeds a trace to a stroke, once the layer's tiles within its reach are in memory.
 import { createStroke } from '../paint';
+import { Refusal } from '../Refusal';
 import { TILE_SIZE, keysInRect } from '../tiles/grid';
 import { isBlank } from '../tiles/pixelScan';
 import { canvasRect, intersection, rectFromEdges } from '../tiles/rects';
@@ -11,6 +12,7 @@ export function createLiveStroke({ tiles }, { artwork, layer, trace, options, on
   let loadingCount = 0;
   let previous = trace.samples[0];
   let touchedCanvas = false;
+  let hasMissedTile = false;
   // The tile-aligned area whose tiles are held or on their way.
   const covered = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
 
@@ -19,8 +21,16 @@ export function createLiveStroke({ tiles }, { artwork, layer, trace, options, on
     width,
     height,
     alphaLock: layer.alphaLock,
-    readTile: (key) => held.get(key),
+    readTile,
   });
+
+  // Painting on as if an absent tile were empty would wipe it, so such a stroke is refused at its end.
+  function readTile(key) {
+    const id = layer.tiles[key];
+    const pixels = id && (held.get(key) ?? tiles.peek(id));
+    if (id && !pixels) hasMissedTile = true;
+    return pixels;
+  }
 
   async function fetchTile(key) {
     loadingCount++;
@@ -51,8 +61,9 @@ export function createLiveStroke({ tiles }, { artwork, layer, trace, options, on
     const samples = trace.samples.splice(0);
     for (const sample of samples) {
       const { x, y } = sample;
-      // A curve swings out by less than half the distance between its samples.
-      const margin = stroke.reach + (Math.abs(x - previous.x) + Math.abs(y - previous.y)) / 2;
+      // A wide mark opens every tile of its bounding box, and a curve swings out between samples.
+      const margin =
+        2 * stroke.reach + TILE_SIZE + (Math.abs(x - previous.x) + Math.abs(y - previous.y)) / 2;
       cover(previous, margin);
       cover(sample, margin);
       touchedCanvas ||= x >= 0 && y >= 0 && x < width && y < height;
@@ -83,6 +94,8 @@ export function createLiveStroke({ tiles }, { artwork, layer, trace, options, on
 
     // The layer's new tile map, or null for a stroke that missed the canvas.
     result() {
+      if (hasMissedTile)
+        throw new Refusal('That stroke outran the drawing as it loaded. Draw it again');
       if (stroke.tiles.size === 0) return touchedCanvas ? layer.tiles : null;
       const painted = { ...layer.tiles };
       for (const [key, pixels] of stroke.tiles) {
