@@ -88,8 +88,8 @@ export const STEPS = {
 
   async reopen(step, { dispatch, editor: current }) {
     if (!(await dispatch(editor.saveDraft())).saved) return { refused: current().saveError };
-    const startMs = performance.now();
-    await dispatch(editor.reopenEditor(() => {}));
+    let startMs;
+    await dispatch(editor.reopenEditor(() => (startMs = performance.now())));
     await dispatch(editor.getEasel()).whenCurrent();
     return { openMs: performance.now() - startMs };
   },
