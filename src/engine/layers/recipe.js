@@ -28,8 +28,13 @@ export const recipeAt = (groups, key) => recipeFrom(groups, (layer) => layer.til
 export const singleTileRecipe = (source) =>
   source ? [{ source, opacity: 100, blendMode: 'normal', clips: [] }] : [];
 
-export const sourcesOf = (recipe) =>
-  recipe.flatMap(({ source, clips }) => [source, ...clips.map((clip) => clip.source)]);
+export function sourcesOf(recipe, sources = []) {
+  for (const { source, clips } of recipe) {
+    sources.push(source);
+    sourcesOf(clips, sources);
+  }
+  return sources;
+}
 
 // Tiles never change, so equal signatures mean equal pixels.
 export const signatureOf = (recipe) =>
