@@ -8,6 +8,9 @@ import { drawTiles } from './content';
 import { concatMatrix, invert, isLossless, mapRect, transformMatrix } from './placement';
 
 const FILTER_REACH = 2;
+// Catmull-Rom keeps line art crisp, where a linear filter would blur it. With B exactly 0, Skia
+// copies the pixels unscaled whenever their size would change by less than one.
+const CUBIC = [0.0001, 0.5];
 
 // Whole pixels go straight from tile to tile.
 function copier({ graphics, tiles }, layer, matrix) {
@@ -26,11 +29,12 @@ function copier({ graphics, tiles }, layer, matrix) {
 
 // A filter must see across tile borders, so the source of each new tile is first joined in one patch.
 // For a strong reduction the patch is averaged down by a power of two, which keeps it small.
-function filterer({ graphics, tiles, compositor }, layer, matrix, scale) {
+function filterer({ graphics, tiles, compositor }, layer, matrix, { scale, bounds }) {
   const { FilterMode, MipmapMode } = graphics;
   const shrink = Math.min(TILE_SIZE, 2 ** Math.max(0, Math.floor(-Math.log2(scale))));
   const toCanvas = matrix.map((value, index) => (index % 3 === 2 ? value : value * shrink));
   const toSource = (rect) => mapRect([shrink, 0, 0, 0, shrink, 0], rect);
+  const shrunkBounds = mapRect([1 / shrink, 0, 0, 0, 1 / shrink, 0], bounds);
   const paint = compositor.paintFor('normal');
 
   async function joinPatch(area, from) {
@@ -54,14 +58,18 @@ function filterer({ graphics, tiles, compositor }, layer, matrix, scale) {
   }
 
   return async (key) => {
-    const area = roundOut(inflate(mapRect(invert(toCanvas), tileRect(key)), FILTER_REACH));
+    // A tile can cover far more of the source than there is paint.
+    const needed = intersection(
+      inflate(mapRect(invert(toCanvas), tileRect(key)), FILTER_REACH),
+      inflate(shrunkBounds, FILTER_REACH),
+    );
+    const area = roundOut(needed);
     const from = keysInRect(toSource(area)).filter((source) => layer.tiles[source]);
     if (from.length === 0) return null;
     const patch = await joinPatch(area, from);
     return (canvas) => {
       concatMatrix(canvas, toCanvas);
-      // Catmull-Rom keeps line art crisp, where a linear filter would blur it.
-      using(patch, () => canvas.drawImageCubic(patch, area.x, area.y, 0, 0.5, paint));
+      using(patch, () => canvas.drawImageCubic(patch, area.x, area.y, ...CUBIC, paint));
     };
   };
 }
@@ -73,12 +81,13 @@ export async function transformTiles(core, artwork, layer, transform, onProgress
   if (!encloses(limits, landing)) {
     throw new Refusal('That would put content more than one canvas beyond the edge');
   }
+  if (Math.max(landing.width, landing.height) < 1) {
+    throw new Refusal('That would make the content too small to see');
+  }
   const lossless = isLossless(transform);
   const spread = lossless ? 0 : FILTER_REACH * Math.max(1, transform.scale);
   const reach = intersection(roundOut(inflate(landing, spread)), limits);
-  const prepare = lossless
-    ? copier(core, layer, matrix)
-    : filterer(core, layer, matrix, transform.scale);
+  const prepare = lossless ? copier(core, layer, matrix) : filterer(core, layer, matrix, transform);
   const prepareWithinLimits = async (key) => {
     const draw = await prepare(key);
     if (!draw) return null;
