@@ -12,16 +12,23 @@ const IDLE_MS = 10000;
 // Compressing only saves room, so a failure waits for the next chance.
 const ignore = () => {};
 
-async function compressClosed(runtime, { scope, workspace: closed }) {
-  if (runtime.open) return;
-  const workspace = await openWorkspace(scope, closed.id);
-  await workspace.compress(() => runtime.open !== null).finally(workspace.close);
+// `closed` maps draft ids to their scopes. What is left when a draft opens waits for the next close.
+async function compressClosed(runtime, closed) {
+  const shouldStop = () => runtime.open !== null;
+  for (const [id, scope] of closed) {
+    if (shouldStop()) return;
+    closed.delete(id);
+    const workspace = await openWorkspace(scope, id);
+    await workspace.compress(shouldStop).finally(workspace.close);
+    if (shouldStop()) closed.set(id, scope);
+  }
 }
 
 export function autosave({ dispatch, getState }) {
   const timers = {};
   const getRuntime = () => dispatch((_, __, extra) => runtimeOf(extra));
-  let lastOpen = null;
+  const closed = new Map();
+  let scope = null;
 
   function stop(name) {
     clearTimeout(timers[name]);
@@ -63,10 +70,10 @@ export function autosave({ dispatch, getState }) {
     const { artwork, savedArtwork } = getState().editor;
     if (editorActions.editorClosed.match(action)) {
       Object.keys(timers).forEach(stop);
-      const closed = lastOpen;
-      if (closed) start('idle', IDLE_MS, () => compressClosed(getRuntime(), closed).catch(ignore));
+      if (scope) closed.set(action.payload.draftId, scope);
+      start('idle', IDLE_MS, () => compressClosed(getRuntime(), closed).catch(ignore));
     } else if (artwork !== before) {
-      lastOpen = getRuntime().open;
+      scope = getRuntime().open?.scope;
       stop('idle');
       if (artwork === savedArtwork) return result;
       start('pause', PAUSE_MS, saveIfPaused);
