@@ -1,5 +1,6 @@
 // Plays a stroke's samples to the editor as a screen would, one 16 ms frame at a time.
 import { beginStroke, endStroke, extendStroke, getEasel } from '../../../src/store/editor';
+import { nextTask } from '../../../src/utils/nextTask';
 
 const FRAME_MS = 16;
 
@@ -16,6 +17,11 @@ export async function replayStroke({ points, pointer = 'pen' }, { dispatch }) {
   const frames = [];
   let startMs = performance.now();
   let outcome;
+  function endFrame() {
+    const endMs = performance.now();
+    frames.push(endMs - startMs);
+    startMs = endMs;
+  }
   dispatch(beginStroke(samples[0], pointer)).then((result) => {
     outcome = result;
   });
@@ -30,11 +36,13 @@ export async function replayStroke({ points, pointer = 'pen' }, { dispatch }) {
     easel.frame(timeMs);
     const loading = easel.whenLoaded();
     if (loading) await loading.then(() => easel.frame(timeMs));
-    const endMs = performance.now();
-    frames.push(endMs - startMs);
-    startMs = endMs;
+    endFrame();
   }
-  const result = await dispatch(endStroke());
-  frames.push(performance.now() - startMs);
-  return { ...result, frames };
+  // Paint that has fallen behind the pen catches up in slices, and each of those is a frame too.
+  const painted = dispatch(endStroke());
+  while (!outcome) {
+    await Promise.race([painted, nextTask()]);
+    endFrame();
+  }
+  return { ...outcome, frames };
 }

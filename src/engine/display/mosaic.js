@@ -1,6 +1,6 @@
 // What the screen shows now: a recipe of Skia images for each tile, recorded row by row.
 import { sourcesOf } from '../layers/recipe';
-import { TILE_SIZE, tileRect } from '../tiles/grid';
+import { TILE_SIZE, tilePosition, tileRect } from '../tiles/grid';
 import { imageFromPixels } from '../tiles/images';
 import { inflate } from '../tiles/rects';
 import { drawSampled, recordPicture } from './sampling';
@@ -17,6 +17,15 @@ export function createMosaic({ graphics, tiles, compositor }, artworkWidth) {
     if (--entry.uses > 0) return;
     entry.image.dispose();
     images.delete(source);
+  }
+
+  function changeRowOf(key) {
+    const y = tilePosition(key).row * TILE_SIZE;
+    if (!rows.has(y)) rows.set(y, { recipes: new Map() });
+    const row = rows.get(y);
+    row.picture?.dispose();
+    row.picture = null;
+    return row;
   }
 
   function recordRow(y, recipes, crisp) {
@@ -50,14 +59,20 @@ export function createMosaic({ graphics, tiles, compositor }, artworkWidth) {
         images.get(source).uses++;
       }
 
-      const { y } = tileRect(key);
-      if (!rows.has(y)) rows.set(y, { recipes: new Map() });
-      const row = rows.get(y);
-      row.picture?.dispose();
-      row.picture = null;
+      const row = changeRowOf(key);
       sourcesOf(row.recipes.get(key) ?? []).forEach(dropImage);
       if (recipe.length > 0) row.recipes.set(key, recipe);
       else row.recipes.delete(key);
+      return true;
+    },
+
+    // Takes the new pixels of a tile under the brush. False if that source is not on show.
+    repaint(key, source) {
+      const entry = images.get(source);
+      if (!entry) return false;
+      changeRowOf(key);
+      entry.image.dispose();
+      entry.image = imageFromPixels(graphics, source.pixels);
       return true;
     },
 

@@ -123,6 +123,7 @@ export function createRefresher(core, { mosaic, onChange, onError }) {
     },
 
     showLive(key, pixels) {
+      if (live.get(key)?.pixels === pixels && mosaic.repaint(key, live.get(key))) return;
       for (const backlog of [outdated, unflattened]) backlog.delete(key);
       live.set(key, { pixels });
       if (!showFolded(key) && !fetching.has(key)) fetching.set(key, fetchForStroke(key));
