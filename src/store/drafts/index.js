@@ -1,17 +1,16 @@
 // The drafts part of the store.
-import { isAnyOf } from '@reduxjs/toolkit';
-import { draftSaved, editorClosed } from '../editor';
+import { editorClosed } from '../editor';
 import drafts, { refreshDraft } from './list';
 
 export { exportDraft, importPickedFile } from './deviceFiles';
 export { loadThumbnail, refreshDraft, refreshDrafts, removeDraft, selectDraftList } from './list';
 
-const followSaves = (store) => (next) => (action) => {
+// Not on each save: redrawing the hidden grid would stall the stroke that an autosave falls in.
+const followEditor = (store) => (next) => (action) => {
   const result = next(action);
-  const draftId = isAnyOf(draftSaved, editorClosed)(action) && action.payload.draftId;
-  if (draftId) store.dispatch(refreshDraft(draftId));
+  if (editorClosed.match(action)) store.dispatch(refreshDraft(action.payload.draftId));
   return result;
 };
 
 export const reducers = { drafts };
-export const middleware = [followSaves];
+export const middleware = [followEditor];
