@@ -1,6 +1,7 @@
 // Paints a sample stroke with the real engine, for the Brush Panel's list.
 import { createStroke } from '../paint';
 import { TILE_SIZE, tileKey } from '../tiles/grid';
+import { imageFromPixels, pngDataUri, using } from '../tiles/images';
 import { toolOfBrush } from './presets';
 
 const SAMPLE_COUNT = 48;
@@ -89,12 +90,7 @@ export function renderBrushPreview(graphics, { brush, colour, ...picture }) {
   const width = Math.round(picture.width);
   const height = Math.round(picture.height);
   const pixels = paintSample(brush, colour, width, height);
-  const { Skia, AlphaType, ColorType } = graphics;
-  const data = Skia.Data.fromBytes(pixels);
-  const format = { width, height, alphaType: AlphaType.Premul, colorType: ColorType.RGBA_8888 };
-  const image = Skia.Image.MakeImage(format, data, width * 4);
-  const uri = `data:image/png;base64,${image.encodeToBase64()}`;
-  image.dispose();
-  data.dispose();
-  return uri;
+  return using(imageFromPixels(graphics, pixels, width, height), (image) =>
+    pngDataUri(graphics, image),
+  );
 }

@@ -39,6 +39,5 @@ export {
 export { exportPng, importPhoto, layerThumbnail, startDraft } from './pictures';
 export { saveDraft } from './saving';
 export { selectHasUnsavedWork, selectStrokeRefusal } from './selectors';
-export { editorOpened } from './slice';
 export { beginTransform, confirmTransform } from './transforming';
 export { withOpenDraft } from './turns';

@@ -6,7 +6,7 @@ import { selectScope } from '../account/selectors';
 import { showToast } from '../toast';
 import { endStroke } from './painting';
 import { dropOldSteps, openedIdsOf, saveNow } from './saving';
-import { editorActions, editorOpened } from './slice';
+import { editorActions } from './slice';
 import { confirmTransform } from './transforming';
 import { runtimeOf } from './turns';
 
@@ -80,9 +80,7 @@ export const openEditor = (draft) => (dispatch, getState, extra) => {
       return { refused: getState().editor.saveError };
     }
     dispatch(editorActions.openingStarted({ draftId }));
-    const outcome = await load(dispatch, runtime, { ...draft, scope: selectScope(getState()) });
-    if (runtime.open) dispatch(editorOpened({ draftId }));
-    return outcome;
+    return load(dispatch, runtime, { ...draft, scope: selectScope(getState()) });
   });
 };
 

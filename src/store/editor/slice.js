@@ -1,5 +1,5 @@
 // The open draft and its history. A step holds layer properties and tile ids, never pixels.
-import { createAction, createSlice, original } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
 import { MAX_UNDO_STEPS } from '../../../rules/canvas';
 
 const CLOSED = {
@@ -95,6 +95,5 @@ const editor = createSlice({
   },
 });
 
-export const editorOpened = createAction('editor/editorOpened');
 export const editorActions = editor.actions;
 export default editor.reducer;
