@@ -192,3 +192,15 @@ describe('a resampled square', () => {
     expect(inkOf(scenes.speck.picture)).toBeGreaterThan(1);
   });
 });
+
+describe('a large turned layer, whose bounding box has tiles with no source', () => {
+  const scenes = playBeforeAll(
+    { turned: [square([0, 0, 255, 255], 1800), transform({ degrees: 17 }), shot('picture', 1)] },
+    { width: 2048, height: 2048 },
+  );
+
+  test('keeps its middle and leaves the corners clear', () => {
+    expect(scenes.turned.picture.at(1024, 1024)).toEqual([0, 0, 255, 255]);
+    expect(scenes.turned.picture.at(130, 130)[3]).toBe(0);
+  });
+});

@@ -63,6 +63,7 @@ function filterer({ graphics, tiles, compositor }, layer, matrix, { scale, bound
       inflate(mapRect(invert(toCanvas), tileRect(key)), FILTER_REACH),
       inflate(shrunkBounds, FILTER_REACH),
     );
+    if (needed.width <= 0 || needed.height <= 0) return null;
     const area = roundOut(needed);
     const from = keysInRect(toSource(area)).filter((source) => layer.tiles[source]);
     if (from.length === 0) return null;
