@@ -4,6 +4,7 @@ const { endChallenge, pictureOf } = require('../../support/community');
 const { canvasOf, coloursAt, expectColours } = require('../../support/editor');
 const { readPixels } = require('../../support/pixels');
 const { openPublish, paintBlueLine } = require('./editorSteps');
+const { eventually } = require('../../support/eventually');
 const steps = require('./steps');
 
 const { button, field, join, openAs, openListed, openTab, see, seeAlert, tap, words } = steps;
@@ -124,7 +125,9 @@ test('selfie: the camera gives a reference at 40% that is not published', async 
   await tap(page, 'Take photo');
 
   await expectLockedReference(page, 40);
-  expect(await coloursAt(page, [OFF_THE_LINE])).not.toEqual(['#ffffff']);
+  await eventually(async () =>
+    expect(await coloursAt(page, [OFF_THE_LINE])).not.toEqual(['#ffffff']),
+  );
   await expectEntryOfLineAlone(page, creator, challenge);
 });
 
