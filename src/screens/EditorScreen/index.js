@@ -25,7 +25,7 @@ export function EditorScreen({ navigation, route }) {
   const cameraRef = useRef(null);
   const session = useDraftSession(navigation, route.params);
   const tools = useEditorTools(cameraRef);
-  useShortcuts(session.isOpen && !tools.sheet ? tools.commands : null);
+  useShortcuts(session.isInUse && !tools.sheet ? tools.commands : null);
 
   async function publish() {
     if (!hasPaint(getState().editor.artwork)) return dispatch(showToast('Draw something first'));

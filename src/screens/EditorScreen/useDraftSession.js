@@ -1,4 +1,4 @@
-// Keeps the route's draft open while the Editor is in front, and saves it on every way out.
+// Keeps the route's draft open until the Editor is left, and saves it on every way out.
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
@@ -22,7 +22,8 @@ export function useDraftSession(navigation, params) {
   const [hasAnswered, setHasAnswered] = useState(false);
   const [blockedExit, setBlockedExit] = useState(null);
 
-  // Publishing and signing in work on the stored draft, so it is closed while they are in front.
+  // The draft and its history wait under Publish and Sign-in. Only a change of account closes it
+  // there, so it is checked each time that the Editor comes to the front.
   useEffect(() => {
     if (!isFocused) return undefined;
     const { draftId, blank } = latestParams.current;
@@ -32,18 +33,23 @@ export function useDraftSession(navigation, params) {
     Promise.resolve(isStillOpen || dispatch(openEditor({ draftId, blank }))).then(
       () => isCurrent && setHasAnswered(true),
     );
+    return () => {
+      isCurrent = false;
+    };
+  }, [isFocused, dispatch, getState, latestParams]);
+
+  useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) =>
       state === 'active' ? undefined : dispatch(saveDraft()),
     );
     return () => {
-      isCurrent = false;
-      setHasAnswered(false);
       subscription.remove();
       dispatch(closeEditor({ discard: isDiscarding.current }));
     };
-  }, [isFocused, dispatch, getState, latestParams]);
+  }, [dispatch]);
 
   const isOpen = hasAnswered && status === 'open';
+  const isInUse = isOpen && isFocused;
   useUnloadWarning(isOpen);
 
   // When another tab saved the same draft first, this work goes on under a new id.
@@ -62,7 +68,7 @@ export function useDraftSession(navigation, params) {
   );
 
   useEffect(() => {
-    if (!isOpen) return undefined;
+    if (!isInUse) return undefined;
     let isSaving = false;
     return navigation.addListener('beforeRemove', async (event) => {
       if (mayLeave.current) return;
@@ -74,10 +80,11 @@ export function useDraftSession(navigation, params) {
       if (saved) leave(event.data.action);
       else setBlockedExit(event.data.action);
     });
-  }, [isOpen, navigation, dispatch, leave]);
+  }, [isInUse, navigation, dispatch, leave]);
 
   return {
     isOpen,
+    isInUse,
     hasFailed: hasAnswered && status === 'failed',
     isExitBlocked: blockedExit !== null,
     stay: () => setBlockedExit(null),

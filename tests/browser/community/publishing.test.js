@@ -1,5 +1,5 @@
 // Publishing from the Editor, on a good line and on a bad one.
-const { canvasOf, expectColours } = require('../../support/editor');
+const { canvasOf, expectColours, openNewDrawing, zoomPercent } = require('../../support/editor');
 const { eventually } = require('../../support/eventually');
 const { screenPixels } = require('../../support/pixels');
 const { openPublish, paintBlueLine } = require('./editorSteps');
@@ -47,6 +47,34 @@ test('acceptance 7: a drawing published with "cats" is found from another accoun
 
   await tap(page, 'Back');
   await page.getByRole('button', { name: /^Open draft/ }).waitFor();
+});
+
+test('undo and zoom wait in the Editor while Publish is over it, and its keys rest', async () => {
+  const page = await openAs(await join());
+  await openTab(page, 'Drafts');
+  await tap(page, 'New');
+  await paintBlueLine(page);
+  await page.keyboard.press('=');
+  const zoom = await zoomPercent(page);
+  await openPublish(page, '');
+  await tap(page, 'Friends');
+  await page.keyboard.press('Control+z');
+  await tap(page, 'Back');
+  await answer(page, 'Discard');
+
+  await expectColours(page, [[0, 0]], ['#0000ff']);
+  expect(await zoomPercent(page)).toBe(zoom);
+  await tap(page, 'Undo');
+  await expectColours(page, [[0, 0]], ['#ffffff']);
+});
+
+test('a guest who turns back from Sign-in can still undo', async () => {
+  const page = await openNewDrawing();
+  await paintBlueLine(page);
+  for (const step of ['Menu', 'Publish', 'Sign in', 'Continue as guest', 'Back', 'Undo']) {
+    await tap(page, step);
+  }
+  await expectColours(page, [[0, 0]], ['#ffffff']);
 });
 
 test('three failures are retried without a word', async () => {

@@ -15,7 +15,7 @@ const {
   startDrawing,
   waitForState,
 } = require('../../support/devices');
-const { press } = require('../../support/editor');
+const { expectColours, press, useLargestSize } = require('../../support/editor');
 
 const field = (page, label) => page.getByLabel(label, { exact: true });
 const waitForText = (page, words) => page.getByText(words).first().waitFor();
@@ -126,6 +126,20 @@ describe('against the stand-in', () => {
     await page.getByText('Please sign in again').waitFor({ state: 'hidden' });
     await showDrafts(page);
     await waitForState(page, 'synced');
+  });
+
+  test('signing in again over the Editor keeps its history', async () => {
+    const page = await openDevice({ email: 'any@example.com', password: '' }, { url: standIn.url });
+    await startDrawing(page);
+    await useLargestSize(page);
+    await switchTo('unauthorized');
+    await drawLevel(page, 0);
+    await waitForText(page, 'Please sign in again');
+    await press(page, 'Sign in');
+    await page.getByText('Please sign in again').waitFor({ state: 'hidden' });
+    await expectColours(page, [[0, 0]], ['#000000']);
+    await press(page, 'Undo');
+    await expectColours(page, [[0, 0]], ['#ffffff']);
   });
 
   test('a refusing server leaves a draft local until it answers again', async () => {
