@@ -183,7 +183,7 @@ describe('a resampled square', () => {
 
   test('of fine stripes shrinks to an even grey', () => {
     for (let x = 246; x < 266; x++) {
-      expect(Math.abs(scenes.striped.picture.at(x, 256)[0] - 170)).toBeLessThanOrEqual(24);
+      expect(Math.abs(scenes.striped.picture.at(x, 256)[0] - 170)).toBeLessThanOrEqual(16);
     }
   });
 

@@ -8,6 +8,8 @@ const OPAQUE_MATRIX = [1, 0, 0, 0, 0, 0, 1, 0, 0, 0, 0, 0, 1, 0, 0, 0, 0, 0, 0, 
 const skiaModeName = (cssName) =>
   cssName === 'normal' ? 'SrcOver' : cssName.replace(/(?:^|-)(.)/g, (_, c) => c.toUpperCase());
 
+const isNormal = ({ blendMode }) => blendMode === 'normal';
+
 export function createCompositor({ graphics, tiles, workbench }) {
   const { Skia, BlendMode } = graphics;
   const paints = new Map();
@@ -35,10 +37,17 @@ export function createCompositor({ graphics, tiles, workbench }) {
       const paint = paintFor(index === 0 ? 'normal' : blendMode, opacity);
       if (clips.length === 0) return drawSource(source, paint);
       // Clipped layers blend with the base's colour as if it were solid, and then take its alpha.
+      // For Normal ones source-atop does all that in one step, and rounds where source-over cuts off.
+      const blends = !clips.every(isNormal);
       canvas.saveLayer(paint);
-      drawSource(source, opaquePaint);
-      for (const clip of clips) drawSource(clip.source, paintFor(clip.blendMode, clip.opacity));
-      drawSource(source, paintFor('dst-in'));
+      drawSource(source, blends ? opaquePaint : paintFor('normal'));
+      for (const clip of clips) {
+        drawSource(
+          clip.source,
+          paintFor(isNormal(clip) ? 'src-a-top' : clip.blendMode, clip.opacity),
+        );
+      }
+      if (blends) drawSource(source, paintFor('dst-in'));
       canvas.restore();
     });
   }

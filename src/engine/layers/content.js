@@ -35,21 +35,24 @@ export async function contentBounds({ tiles, eachTile }, layer) {
   return bounds;
 }
 
-// A tile map from drawing in canvas coordinates. `prepare(key)` gives the function that draws a tile.
-export async function drawTiles({ tiles, workbench, eachTile }, keys, prepare, onProgress) {
+// A tile map of what `pixelsAt(key)` gives. It may give nothing, and blank tiles are left out.
+export async function makeTiles({ tiles, eachTile }, keys, pixelsAt, onProgress) {
   const made = {};
   const visit = async (key) => {
-    const draw = await prepare(key);
-    if (!draw) return;
-    const { x, y } = tileRect(key);
-    const pixels = workbench.pixels((canvas) => {
-      canvas.translate(-x, -y);
-      draw(canvas);
-    });
-    if (!isBlank(pixels)) made[key] = tiles.add(pixels);
+    const pixels = await pixelsAt(key);
+    if (pixels && !isBlank(pixels)) made[key] = tiles.add(pixels);
   };
   await eachTile(keys, visit, { onProgress });
   return made;
+}
+
+// A tile's pixels from drawing in canvas coordinates.
+export function drawTile({ workbench }, key, draw) {
+  const { x, y } = tileRect(key);
+  return workbench.pixels((canvas) => {
+    canvas.translate(-x, -y);
+    draw(canvas);
+  });
 }
 
 // Cuts an image into tiles with its corner at x, y. `width` and `height` resize it.
@@ -76,7 +79,7 @@ export async function tilesFromImage(core, image, x, y, { onProgress, ...size } 
           paint,
         );
   try {
-    return await drawTiles(core, keysInRect(place), () => draw, onProgress);
+    return await makeTiles(core, keysInRect(place), (key) => drawTile(core, key, draw), onProgress);
   } finally {
     decoded.dispose();
   }
@@ -110,16 +113,16 @@ export async function cropToCanvas(core, artwork, layer) {
   const canvasArea = canvasRect(artwork);
   const keys = Object.keys(layer.tiles).filter((key) => overlaps(canvasArea, tileRect(key)));
   const isWhole = (key) => encloses(canvasArea, tileRect(key));
-  const trimmed = await drawTiles(
+  const trimmed = await makeTiles(
     core,
     keys.filter((key) => !isWhole(key)),
     async (key) => {
       const pixels = await tiles.load(layer.tiles[key]);
       const { x, y } = tileRect(key);
-      return (canvas) => {
+      return drawTile(core, key, (canvas) => {
         canvas.clipRect(canvasArea, graphics.ClipOp.Intersect, false);
         using(imageFromPixels(graphics, pixels), (image) => canvas.drawImage(image, x, y));
-      };
+      });
     },
   );
   const kept = Object.fromEntries(keys.filter(isWhole).map((key) => [key, layer.tiles[key]]));
