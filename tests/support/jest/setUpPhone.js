@@ -1,6 +1,8 @@
 // Puts stand-ins where a phone has native code. The libraries' own JavaScript still runs.
 require('react-native-gesture-handler/jestSetup');
 
+global.requestIdleCallback = require('node:timers').setImmediate;
+
 jest.mock('@shopify/react-native-skia', () => require('../phone/skia'));
 // A path reaches a file that its package does not export.
 jest.mock('../../../node_modules/expo-file-system/src/ExpoFileSystem', () =>
