@@ -1,6 +1,7 @@
 // Builds a Redux store from parts, each of which may bring reducers and middleware.
 import { configureStore } from '@reduxjs/toolkit';
 import library from './library';
+import { quietUnderPen } from './quietUnderPen';
 import toast from './toast';
 
 export function assembleStore(parts) {
@@ -14,6 +15,7 @@ export function assembleStore(parts) {
         immutableCheck: false,
         serializableCheck: false,
       }).concat(parts.flatMap((part) => part.middleware ?? [])),
+    enhancers: (defaults) => defaults().prepend(quietUnderPen),
     devTools: false,
   });
 }
