@@ -6,6 +6,7 @@ import { renderApp } from '../../../tests/support/renderApp';
 import { writeAccount } from '../../storage/account';
 import { listDrafts } from '../../storage/drafts';
 import { readOnlyChanged } from '../../store/editor';
+import { showToast } from '../../store/toast';
 import { brushAdjusted } from '../../store/tools/slice';
 import { startGesture, watchScreen } from './testing/phoneGlass';
 
@@ -85,6 +86,32 @@ test("a pen's pressure sets the width, and a palm beside it does nothing", async
   );
 });
 
+test("a pen's tap and each of its moves have their own pressure", async () => {
+  const tap = startGesture({ pressure: 0.3 });
+  tap.down(touch(0, 100, 260));
+  tap.finish(touch(0, 100, 260));
+  await expectColour(100, 260, BLACK);
+  expect(colourAt(100, 267)).toEqual(WHITE);
+
+  const flick = startGesture({ pressure: 0.1 });
+  flick.down(touch(0, 60, 120));
+  flick.pressWith(1);
+  flick.move(touch(0, 240, 120));
+  flick.finish(touch(0, 240, 120));
+  await expectColour(225, 126, BLACK);
+  expect(colourAt(65, 126)).toEqual(WHITE);
+});
+
+test('news from the store waits until the pen lifts', async () => {
+  const gesture = startGesture();
+  gesture.down(touch(0, 100, 100));
+  await expectColour(100, 100, BLACK);
+  await act(async () => void store.dispatch(showToast('Not synced')));
+  expect(screen.queryByText('Not synced')).toBeNull();
+  gesture.finish(touch(0, 100, 100));
+  await screen.findByText('Not synced');
+});
+
 test('a pinch zooms about the fingers, and leaves the pixels and the history alone', async () => {
   drawAcross(120);
   drawAcross(260);
@@ -111,10 +138,18 @@ test('a draft that someone else is editing shows who, and takes no ink', async (
   expect(history()).toEqual([0, 0]);
 });
 
-test('going to the background saves without waiting for a pause', async () => {
+test('going to the background saves at once, though Android stops every timer there', async () => {
   drawAcross(120);
   await waitFor(() => expect(history()).toEqual([1, 0]));
   const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
+  const { setTimeout, performance } = global;
+  const { now } = performance;
+  let timeMs = performance.now();
+  // On a slow phone, each step of the save has to let other work in.
+  performance.now = () => (timeMs += 10);
+  global.setTimeout = () => ({});
   await act(() => listeners.at(-1)[1]('background'));
+  global.setTimeout = setTimeout;
+  performance.now = now;
   expect(await listDrafts('guest')).toHaveLength(1);
 });

@@ -8,25 +8,38 @@ const typeOf = (event) => TYPE_NAMES[event.pointerType] ?? 'touch';
 
 function createGesture(machine, testId) {
   const types = new Map();
-  const latest = { stylus: null };
+  // A pen's place comes in a touch event, and its pressure in the pan's event right after.
+  const pen = { stylus: null, waiting: null };
 
-  function toPointer({ id, x, y }) {
-    const type = types.get(id);
-    const stylus = type === 'pen' ? latest.stylus : null;
-    return {
-      id,
-      type,
-      x,
-      y,
-      timeMs: performance.now(),
-      pressure: stylus?.pressure > 0 ? stylus.pressure : null,
-      tiltX: stylus?.tiltX ?? 0,
-      tiltY: stylus?.tiltY ?? 0,
-    };
+  const toPointer = ({ id, x, y }) => ({
+    id,
+    type: types.get(id),
+    x,
+    y,
+    timeMs: performance.now(),
+    pressure: null,
+    tiltX: 0,
+    tiltY: 0,
+  });
+
+  function sendWaiting() {
+    if (!pen.waiting) return;
+    const { pointer, send } = pen.waiting;
+    const { pressure, tiltX = 0, tiltY = 0 } = pen.stylus ?? {};
+    pen.waiting = null;
+    send({ ...pointer, pressure: pressure > 0 ? pressure : null, tiltX, tiltY });
+  }
+
+  function report(touch, send) {
+    const pointer = toPointer(touch);
+    if (pointer.type !== 'pen') return send(pointer);
+    sendWaiting();
+    pen.waiting = { pointer, send };
   }
 
   function readStylus(event) {
-    latest.stylus = event.stylusData;
+    pen.stylus = event.stylusData;
+    sendWaiting();
   }
 
   function touchesDown(event) {
@@ -34,15 +47,18 @@ function createGesture(machine, testId) {
       // The event names one type for the whole gesture, so a touch beside a pen is called a pen too.
       const type = typeOf(event);
       types.set(touch.id, [...types.values()].includes(type) ? 'touch' : type);
-      machine.down(toPointer(touch));
+      report(touch, machine.down);
     }
+    // Only as a gesture begins does Android send the pan's event first.
+    if (pen.stylus) sendWaiting();
   }
 
   function touchesMove(event) {
-    for (const touch of event.changedTouches) machine.move([toPointer(touch)]);
+    for (const touch of event.changedTouches) report(touch, (pointer) => machine.move([pointer]));
   }
 
   function touchesUp(event) {
+    sendWaiting();
     for (const touch of event.changedTouches) {
       machine.up(toPointer(touch));
       types.delete(touch.id);
@@ -50,9 +66,10 @@ function createGesture(machine, testId) {
   }
 
   function finish() {
+    sendWaiting();
     machine.cancelAll();
     types.clear();
-    latest.stylus = null;
+    pen.stylus = null;
   }
 
   function hoverMove(event) {

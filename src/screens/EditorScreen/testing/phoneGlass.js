@@ -1,7 +1,7 @@
 // Stands in for the phone's glass: sends gesture-handler the events that its native side sends,
 // and shows the pictures that the canvas hands to Skia's view.
 import { act } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { PointerType, State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getGraphics } from '../../../utils/graphics';
@@ -33,23 +33,38 @@ export function startGesture({ pressure } = {}) {
   const { handlerTag } = getByGestureTestId('Canvas');
   const isPen = pressure !== undefined;
   const common = { handlerTag, pointerType: isPen ? PointerType.STYLUS : PointerType.TOUCH };
-  const stylusData = isPen ? { pressure, tiltX: 0, tiltY: 0 } : undefined;
+  let stylusData = isPen ? { pressure, tiltX: 0, tiltY: 0 } : undefined;
+  let state = State.UNDETERMINED;
   const emit = (name, fields) => act(() => DeviceEventEmitter.emit(name, { ...common, ...fields }));
-  const changeState = (oldState, state) =>
-    emit('onGestureHandlerStateChange', { oldState, state, stylusData });
-  const send =
-    (kind) =>
-    (...changedTouches) =>
-      emit('onGestureHandlerEvent', { eventType: TOUCH_EVENT[kind], changedTouches });
+  const send = (kind, changedTouches) =>
+    emit('onGestureHandlerEvent', { eventType: TOUCH_EVENT[kind], changedTouches });
 
-  changeState(State.UNDETERMINED, State.BEGAN);
+  function enter(next) {
+    if (state !== next)
+      emit('onGestureHandlerStateChange', { oldState: state, state: next, stylusData });
+    state = next;
+  }
+
   return {
-    down: send('down'),
-    move: send('move'),
-    up: send('up'),
+    pressWith(next) {
+      stylusData = { ...stylusData, pressure: next };
+    },
+    down(...touches) {
+      const isFirst = state === State.UNDETERMINED;
+      // Android begins the pan before it reports the first touch, and iOS after.
+      if (isFirst && Platform.OS === 'android') enter(State.BEGAN);
+      send('down', touches);
+      if (isFirst) enter(State.BEGAN);
+    },
+    move(...touches) {
+      send('move', touches);
+      enter(State.ACTIVE);
+      emit('onGestureHandlerEvent', { state, stylusData, translationX: 0, translationY: 0 });
+    },
+    up: (...touches) => send('up', touches),
     finish(...touches) {
-      send('up')(...touches);
-      changeState(State.ACTIVE, State.END);
+      send('up', touches);
+      enter(state === State.ACTIVE ? State.END : State.FAILED);
     },
   };
 }
