@@ -5,6 +5,7 @@ const APP_ID = 'org.socialdrawing.app';
 const CAMERA_REASON = 'Social Drawing uses the camera to take the selfie that you draw over.';
 const PHOTOS_REASON =
   'Social Drawing uses the photos that you pick as layers, references, challenge pictures and your avatar.';
+const SAVING_REASON = 'Social Drawing saves the pictures that you export to your photo library.';
 
 module.exports = {
   name: 'Social Drawing',
@@ -15,7 +16,12 @@ module.exports = {
   orientation: 'default',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    // The share sheet's Save Image writes to the library in the app's name.
+    infoPlist: { NSPhotoLibraryAddUsageDescription: SAVING_REASON },
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: {
