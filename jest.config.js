@@ -27,7 +27,10 @@ function phoneProject(displayName, { watchPlugins: _watchPlugins, ...preset }) {
     testEnvironment: support('phoneEnvironment.js'),
     resolver: support('resolver.js'),
     // The phone's build of axios needs XMLHttpRequest. Node's reaches a real server from a test.
-    moduleNameMapper: { ...preset.moduleNameMapper, '^axios$': require.resolve('axios') },
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^axios$': '<rootDir>/tests/support/phone/axios.js',
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       ...preset.transformIgnorePatterns.slice(1),

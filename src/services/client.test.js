@@ -1,7 +1,9 @@
 // The client against a small server that answers as each test tells it to.
 import { once } from 'node:events';
+import fs from 'node:fs';
 import http from 'node:http';
 import Constants from 'expo-constants';
+import { cacheFolder } from '../../tests/support/phone/disk';
 import { api, beginSession, endSession } from './client';
 import { downloadMedia, uploadMedia } from './media';
 
@@ -73,6 +75,7 @@ test('an upload is retried three times, with the same bytes, and only if asked',
 
   await expect(uploadMedia(view, { key: 'once' })).rejects.toMatchObject({ status: 500 });
   expect(countOf('/media/once')).toBe(1);
+  expect(fs.readdirSync(`${cacheFolder}/uploads`)).toEqual([]);
 });
 
 test("a refusal is not retried, and keeps the server's words even in a download", async () => {

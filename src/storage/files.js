@@ -1,6 +1,6 @@
 // Files in the phone's document folder, by '/'-separated path. No file is ever seen half-written.
 import { Directory, File, Paths } from 'expo-file-system';
-
+import { writeWhole } from '../utils/writeWhole';
 import { fromDiskName, toDiskNames } from './fileNames';
 
 // Writes are synchronous, so one staging file serves them all and a kill leaves at most one.
@@ -29,11 +29,7 @@ async function readIfPresent(path, read) {
 function stageAndMove(path, target, content) {
   const staged = fileAt(STAGING_NAME);
   try {
-    staged.write(content);
-    // Android writes bytes with one channel call, which stops short without an error when full.
-    if (typeof content !== 'string' && staged.size !== content.length) {
-      throw new Error('No space left on device');
-    }
+    writeWhole(staged, content);
     folderAt(path.replace(/[^/]*$/, '')).create({ intermediates: true, idempotent: true });
     staged.moveSync(target, { overwrite: true });
   } catch (error) {

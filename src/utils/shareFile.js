@@ -1,6 +1,7 @@
 // Hands a file to the artist through the phone's share sheet.
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { writeWhole } from './writeWhole';
 
 export async function shareFile({ name, bytes, mimeType }) {
   // The receiving app may read the file long after the sheet closes, so it stays until the next.
@@ -8,7 +9,6 @@ export async function shareFile({ name, bytes, mimeType }) {
   if (folder.exists) folder.delete();
   folder.create();
   const file = new File(folder, name);
-  file.write(bytes);
-  if (file.size !== bytes.length) throw new Error('No space left on device');
+  writeWhole(file, bytes);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }

@@ -1,0 +1,9 @@
+// Writes text or bytes to one of the phone's files, and fails unless all of it arrived.
+
+export function writeWhole(file, content) {
+  file.write(content);
+  // Android writes bytes with one channel call, which stops short without an error when full.
+  if (typeof content !== 'string' && file.size !== content.length) {
+    throw new Error('No space left on device');
+  }
+}
