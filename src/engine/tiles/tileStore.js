@@ -2,6 +2,10 @@
 import { whenPenIsUp } from '../../utils/penActivity';
 import { breathe } from '../pacing';
 import { TILE_BYTES } from './grid';
+import { createPixelPool } from './pixelPool';
+
+// Enough for a stroke, even when the budget is full.
+const SPARE_TILES_OVER_BUDGET = 32;
 
 export function createTileStore({ codec, files, budgetBytes }) {
   const capacity = budgetBytes / TILE_BYTES;
@@ -11,8 +15,19 @@ export function createTileStore({ codec, files, budgetBytes }) {
   const unclaimed = new Set(); // new tiles live on until they have been retained once
   const holders = new Map();
   const writes = new Map();
+  const pool = createPixelPool();
   let spilling = null;
 
+  const trimPool = () => pool.keepAtMost(capacity + SPARE_TILES_OVER_BUDGET - resident.size);
+
+  function evict(id) {
+    const pixels = resident.get(id);
+    resident.delete(id);
+    if (pixels && !writes.has(id)) pool.retire(pixels);
+    trimPool();
+  }
+
+  // The bytes are good until the next stroke begins. Those from `load` are good for ever.
   function peek(id) {
     const pixels = resident.get(id);
     if (pixels) {
@@ -22,6 +37,7 @@ export function createTileStore({ codec, files, budgetBytes }) {
     return pixels;
   }
 
+  // Takes the bytes over, and may reuse them once the tile has gone.
   function add(pixels) {
     const id = files.newTileId();
     resident.set(id, pixels);
@@ -32,16 +48,17 @@ export function createTileStore({ codec, files, budgetBytes }) {
 
   // A pass over a whole drawing must not push out the tiles under the brush, so it gets spare room only.
   async function load(id, { forPainting = false } = {}) {
-    if (resident.has(id)) return forPainting ? peek(id) : resident.get(id);
+    if (resident.has(id)) return pool.lend(forPainting ? peek(id) : resident.get(id));
     const pixels = codec.decode(await files.readTile(id));
     if (forPainting || resident.size < capacity) resident.set(id, pixels);
-    return pixels;
+    trimPool();
+    return pool.lend(pixels);
   }
 
   function forget(id) {
     uses.delete(id);
     if (unclaimed.has(id)) return;
-    resident.delete(id);
+    evict(id);
     unwritten.delete(id);
   }
 
@@ -83,12 +100,13 @@ export function createTileStore({ codec, files, budgetBytes }) {
     while (resident.size > capacity) {
       const [id] = resident.keys();
       if (unwritten.has(id)) await write(id);
-      resident.delete(id);
+      evict(id);
       await breathe();
     }
   }
 
   async function spill() {
+    trimPool();
     if (resident.size <= capacity) return;
     spilling ??= spillOldest().finally(() => {
       spilling = null;
@@ -103,6 +121,7 @@ export function createTileStore({ codec, files, budgetBytes }) {
     retain,
     release,
     spill,
+    pixelSupply: pool.supply,
     liveIds: () => new Set([...uses.keys(), ...unclaimed]),
     isWritten: (id) => !unwritten.has(id),
 
@@ -134,7 +153,7 @@ export function createTileStore({ codec, files, budgetBytes }) {
     async encoded(id) {
       await writes.get(id);
       const stored = unwritten.has(id)
-        ? { encoding: 'raw', bytes: resident.get(id) }
+        ? { encoding: 'raw', bytes: pool.lend(resident.get(id)) }
         : await files.readTile(id);
       if (stored.encoding === 'png') return stored.bytes;
       await breathe();
@@ -158,6 +177,7 @@ export function createTileStore({ codec, files, budgetBytes }) {
     },
 
     dispose() {
+      pool.keepAtMost(0);
       resident.clear();
       unwritten.clear();
     },
