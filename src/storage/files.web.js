@@ -1,5 +1,6 @@
 // The browser's twin of files.js: one IndexedDB store keyed by path, shared by all tabs.
 import { openDB } from 'idb';
+import { inOwnBuffer } from '../utils/inOwnBuffer';
 
 const STORE = 'files';
 const LISTING_BATCH = 200;
@@ -25,11 +26,7 @@ async function change(work) {
   return result;
 }
 
-// IndexedDB would store the whole buffer behind a view.
-const storable = (content) =>
-  typeof content === 'string' || content.byteLength === content.buffer.byteLength
-    ? content
-    : content.slice();
+const storable = (content) => (typeof content === 'string' ? content : inOwnBuffer(content));
 
 // Unless asked, a browser may evict the drafts when the disk runs low. Plain http has no such call.
 function askToPersist() {

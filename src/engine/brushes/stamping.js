@@ -77,8 +77,7 @@ export function createStamping(brush, painter, seed) {
         stamp(state, dab, 0);
     },
 
-    // The last dab is wide enough to lie under the pen already.
-    sketchTo() {},
+    widestSketch: 0,
 
     finish(state) {
       const { last, stamped, progress } = state;

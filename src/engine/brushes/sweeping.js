@@ -6,12 +6,15 @@ const TOLERANCE_PER_RADIUS = 0.003;
 const AMOUNT_PX = 2;
 const LONGEST_SEGMENT_PX = 32;
 const MOST_SKIPPED_DABS = 32;
+// A sketch lasts for one frame of a quick stroke.
+const SKETCH_TOLERANCE_PX = 1.5;
 
 /** Whether a segment passes close to every skipped dab, at the right moment and with its radius. */
-function fits(from, to, skipped) {
+function fits({ anchor: from, skipped, isSketch }, to) {
   const length = to.distance - from.distance;
-  if (length > LONGEST_SEGMENT_PX) return false;
-  const tolerance = TOLERANCE_PX + TOLERANCE_PER_RADIUS * to.radius;
+  if (length > LONGEST_SEGMENT_PX && !isSketch) return false;
+  const tolerance =
+    (isSketch ? SKETCH_TOLERANCE_PX : TOLERANCE_PX) + TOLERANCE_PER_RADIUS * to.radius;
   for (let link = skipped; link; link = link.earlier) {
     const { dab } = link;
     const t = length > 0 ? (dab.distance - from.distance) / length : 0;
@@ -41,9 +44,8 @@ export function createSweeping(painter) {
 
     follow(state, dab) {
       state.anchor ??= dab;
-      const { anchor, skipped } = state;
-      if (skipped && (skipped.count >= MOST_SKIPPED_DABS || !fits(anchor, dab, skipped)))
-        flush(state);
+      const { skipped } = state;
+      if (skipped && (skipped.count >= MOST_SKIPPED_DABS || !fits(state, dab))) flush(state);
       state.skipped = { dab, earlier: state.skipped, count: (state.skipped?.count ?? 0) + 1 };
     },
 
@@ -52,9 +54,7 @@ export function createSweeping(painter) {
       painter.finish?.(state);
     },
 
-    sketchTo(state, pen) {
-      if (painter.sketchTo) painter.sketchTo(state, pen);
-      else painter.sweep(state, state.anchor, pen);
-    },
+    widestSketch: painter.widestSketch ?? Infinity,
+    sketchTo: painter.sketchTo ?? ((state, pen) => painter.sweep(state, state.anchor, pen)),
   };
 }

@@ -47,6 +47,7 @@ export function createEasel(core, { width, onError }) {
   async function finishStroke() {
     await stroke.lift();
     while (stroke.advance()) await breathe();
+    stroke.takeChanges(refresher.showLive);
     return stroke.result();
   }
 
@@ -76,7 +77,7 @@ export function createEasel(core, { width, onError }) {
       } finally {
         stroke = null;
         penWentUp();
-        refresher.endLive(() => painted && commit(painted));
+        refresher.endLive(painted, commit);
       }
     },
 
@@ -84,7 +85,7 @@ export function createEasel(core, { width, onError }) {
     frame(timeMs) {
       if (!stroke) return false;
       const hasMore = stroke.advance(timeMs);
-      stroke.forEachChanged(refresher.showLive);
+      stroke.takeChanges(refresher.showLive);
       return hasMore;
     },
 

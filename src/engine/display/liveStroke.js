@@ -22,6 +22,7 @@ export function createLiveStroke({ tiles }, { artwork, layer, trace, options, on
     height,
     alphaLock: layer.alphaLock,
     readTile,
+    newPixels: tiles.pixelSupply(),
   });
 
   // Painting on as if an absent tile were empty would wipe it, so such a stroke is refused at its end.
@@ -81,9 +82,7 @@ export function createLiveStroke({ tiles }, { artwork, layer, trace, options, on
 
     whenLoaded: () => (loadingCount > 0 ? Promise.all(loads) : null),
 
-    forEachChanged(visit) {
-      for (const key of stroke.takeChangedKeys()) visit(key, stroke.tiles.get(key));
-    },
+    takeChanges: stroke.takeChanges,
 
     async lift() {
       takeSamples();

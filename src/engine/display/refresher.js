@@ -20,7 +20,9 @@ export function createRefresher(core, { mosaic, onChange, onError }) {
   let isStopped = false;
 
   const loadAll = (ids) =>
-    Promise.all(ids.filter(Boolean).map((id) => tiles.load(id, { forPainting: true })));
+    Promise.all(
+      ids.filter((id) => id && !tiles.peek(id)).map((id) => tiles.load(id, { forPainting: true })),
+    );
 
   const holdingScene = (held, work) =>
     tiles.holding(
@@ -122,19 +124,29 @@ export function createRefresher(core, { mosaic, onChange, onError }) {
       invalidate(keys);
     },
 
-    showLive(key, pixels) {
-      if (live.get(key)?.pixels === pixels && mosaic.repaint(key, live.get(key))) return;
-      for (const backlog of [outdated, unflattened]) backlog.delete(key);
-      live.set(key, { pixels });
+    // The rows from `top` up to `bottom` have changed.
+    showLive(key, pixels, top, bottom) {
+      let source = live.get(key);
+      if (!source) {
+        source = { pixels, over: scene.activeLayer.tiles[key], top, bottom, became: null };
+        live.set(key, source);
+      }
+      source.top = Math.min(source.top, top);
+      source.bottom = Math.max(source.bottom, bottom);
+      if (mosaic.repaint(key, source, top, bottom)) return;
+      outdated.delete(key);
+      unflattened.delete(key);
       if (!showFolded(key) && !fetching.has(key)) fetching.set(key, fetchForStroke(key));
     },
 
-    // `commit` puts the stroke into the artwork, if it is kept, so the screen never shows it missing.
-    endLive(commit) {
+    // `commit` puts the stroke's tile map, if there is one, into the artwork, so that the screen never
+    // shows it missing.
+    endLive(painted, commit) {
       const keys = [...live.keys()];
+      for (const [key, source] of live) source.became = painted?.[key];
       live.clear();
       lastInvalidated = [];
-      commit();
+      if (painted) commit(painted);
       invalidate(keys.filter((key) => !lastInvalidated.includes(key)));
     },
 

@@ -1,13 +1,15 @@
 // Joins knots with a smooth curve, as points that lie a few pixels apart.
+import { gapBetween, lengthOf } from '../paint/maths';
 
 const WIDEST_POINT_GAP_PX = 8;
+const MOST_STRAY_PX = 0.04;
 // A turn of up to 60° between samples is a curve, one of 90° or more is a corner.
 const CURVE_COSINE = 0.5;
 // A neighbouring step this much shorter is mostly jitter, and says little about direction.
 const TRUSTED_LENGTH_RATIO = 3;
 
 function chordOf(from, to) {
-  const length = Math.hypot(to.x - from.x, to.y - from.y);
+  const length = gapBetween(from, to);
   return { x: (to.x - from.x) / length, y: (to.y - from.y) / length, length };
 }
 
@@ -22,7 +24,7 @@ function tangentBetween(chord, neighbour) {
   const pull = (trust * chord.length) / (chord.length + neighbour.length);
   const x = chord.x + (neighbour.x - chord.x) * pull;
   const y = chord.y + (neighbour.y - chord.y) * pull;
-  const length = Math.hypot(x, y);
+  const length = lengthOf(x, y);
   return { x: x / length, y: y / length };
 }
 
@@ -35,7 +37,7 @@ function mirrored(tangent, chord) {
 /** Appends a point to a line of points, with its `distance` along that line. */
 export function addPoint(points, x, y, pressure, timeMs, lean, speed) {
   const last = points[points.length - 1];
-  const distance = last ? last.distance + Math.sqrt((x - last.x) ** 2 + (y - last.y) ** 2) : 0;
+  const distance = last ? last.distance + lengthOf(x - last.x, y - last.y) : 0;
   points.push({ x, y, pressure, timeMs, lean, speed, distance });
 }
 
@@ -54,8 +56,10 @@ function traceStep(points, before, from, to, after) {
   const exit = after && tangentBetween(chord, chordOf(to, after));
   const start = entry ?? mirrored(exit ?? chord, chord);
   const end = exit ?? mirrored(start, chord);
+  const turn = gapBetween(start, chord) + gapBetween(end, chord);
   // Cut into n parts, a step of length L that turns by a radian strays L / 8n² from its curve.
-  const count = Math.ceil(Math.max(Math.sqrt(chord.length), chord.length / WIDEST_POINT_GAP_PX));
+  const smoothCount = Math.sqrt((chord.length * turn) / (8 * MOST_STRAY_PX));
+  const count = Math.ceil(Math.max(smoothCount, chord.length / WIDEST_POINT_GAP_PX));
   for (let step = 1; step <= count; step++) {
     const t = step / count;
     const startBend = t * (1 - t) * (1 - t) * chord.length;

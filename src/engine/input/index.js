@@ -1,4 +1,5 @@
 // The path of a stroke: samples go in, and close, smoothed points come out.
+import { gapBetween } from '../paint/maths';
 import { traceKnot } from './curve';
 import { addKnot } from './knots';
 import { addSmoothed, isSettled, smoothingWindow } from './smoothing';
@@ -62,6 +63,17 @@ export function createPath({ smoothing, pointer }) {
       while (points.length < curve.length && isSettled(curve, points.length, window)) {
         addSmoothed(points, curve, points.length, window);
       }
+    },
+
+    /** The latest sample as a point, once there are final `points` to measure its distance from. */
+    pen() {
+      const knot = knots[knots.length - 1];
+      const { x, y, leavePressure: pressure, leaveMs: timeMs, lean, speed } = knot;
+      const traced = curve[curve.length - 1];
+      const unsettled =
+        traced.distance - curve[points.length - 1].distance + gapBetween(traced, knot);
+      const distance = points[points.length - 1].distance + unsettled;
+      return { x, y, pressure, timeMs, lean, speed, distance };
     },
 
     tail(heldUntilMs) {

@@ -1,4 +1,5 @@
 // Turns raw pointer samples into knots: the distinct places that the curve must pass through.
+import { gapBetween, lengthOf } from '../paint/maths';
 
 const SAME_PLACE_PX = 0.05;
 const FARTHEST_PX = 50000;
@@ -23,7 +24,7 @@ function leanOf({ tiltX, tiltY }) {
  * exact for a step of any length, so the rate of samples does not matter, nor do shared timestamps.
  */
 function measureSpeed(knot, previous, isFirstStep) {
-  const length = Math.hypot(knot.x - previous.x, knot.y - previous.y);
+  const length = gapBetween(previous, knot);
   const stayMs = Math.min(LONGEST_COUNTED_STAY_MS, previous.leaveMs - previous.timeMs);
   const elapsedMs = knot.timeMs - previous.leaveMs + stayMs;
   if (isFirstStep) {
@@ -46,7 +47,7 @@ export function addKnot(knots, sample, pressure) {
   const x = within(sample.x, FARTHEST_PX);
   const y = within(sample.y, FARTHEST_PX);
   const timeMs = Math.max(previous?.leaveMs ?? -Infinity, sample.timeMs || 0);
-  if (previous && Math.hypot(x - previous.x, y - previous.y) < SAME_PLACE_PX) {
+  if (previous && lengthOf(x - previous.x, y - previous.y) < SAME_PLACE_PX) {
     previous.leaveMs = timeMs;
     previous.leavePressure = pressure;
     previous.peakPressure = Math.max(previous.peakPressure, pressure);

@@ -45,6 +45,7 @@ function roomFrom(curve, index, direction, window) {
  */
 export function addSmoothed(points, curve, index, window) {
   const centre = curve[index];
+  if (window.px === 0) return void points.push(centre);
   const reach = Math.min(
     window.px,
     roomFrom(curve, index, -1, window),

@@ -1,25 +1,24 @@
-// What a tile's planes held at a checkpoint. Only the band of rows that has since been visited is copied.
+// What a tile's `ink` and `colours` held at a checkpoint. Only the rows visited since are copied.
 import { TILE_SIZE } from '../tiles/grid';
 import { releasePlane, scratchPlane } from './planes';
-import { Spans } from './Spans';
+import { releaseSpans, takeSpans } from './Spans';
 
-const ROW_STEP = 32;
-// The planes that marks change.
-const MARKED_PLANES = ['ink', 'colours'];
-const MOST_SPARE_SPANS = 16;
-const spareSpans = [];
+const ROW_STEP = 8;
 
-function copyRows(source, target, top, bottom) {
-  if (top < bottom)
-    target.set(source.subarray(top * TILE_SIZE, bottom * TILE_SIZE), top * TILE_SIZE);
+function copyRows(from, to, top, bottom) {
+  if (top >= bottom) return;
+  const start = top * TILE_SIZE;
+  const end = bottom * TILE_SIZE;
+  to.ink?.set(from.ink.subarray(start, end), start);
+  to.colours?.set(from.colours.subarray(start, end), start);
 }
 
 export class Backup {
   constructor(tile, row) {
     this.tile = tile;
-    this.names = MARKED_PLANES.filter((name) => tile[name]);
-    this.copies = this.names.map((name) => scratchPlane(tile[name].constructor));
-    this.marked = spareSpans.pop() ?? new Spans();
+    this.ink = tile.ink && scratchPlane(Uint16Array);
+    this.colours = tile.colours && scratchPlane(Int32Array);
+    this.marked = takeSpans();
     this.top = row;
     this.bottom = row;
   }
@@ -29,10 +28,8 @@ export class Backup {
     if (top >= this.top && bottom <= this.bottom) return;
     const newTop = Math.min(this.top, top & -ROW_STEP);
     const newBottom = Math.max(this.bottom, (bottom + ROW_STEP - 1) & -ROW_STEP);
-    this.names.forEach((name, at) => {
-      copyRows(this.tile[name], this.copies[at], newTop, this.top);
-      copyRows(this.tile[name], this.copies[at], this.bottom, newBottom);
-    });
+    copyRows(this.tile, this, newTop, this.top);
+    copyRows(this.tile, this, this.bottom, newBottom);
     this.top = newTop;
     this.bottom = newBottom;
   }
@@ -40,15 +37,13 @@ export class Backup {
   /** Puts the planes back, and marks what that changed for shading. */
   restore() {
     const { tile, marked } = this;
-    this.names.forEach((name, at) =>
-      copyRows(this.copies[at], tile[name], marked.top, marked.bottom),
-    );
+    copyRows(this, tile, marked.top, marked.bottom);
     tile.dirty.include(marked);
   }
 
   release() {
-    this.copies.forEach(releasePlane);
-    this.marked.clear();
-    if (spareSpans.length < MOST_SPARE_SPANS) spareSpans.push(this.marked);
+    if (this.ink) releasePlane(this.ink);
+    if (this.colours) releasePlane(this.colours);
+    releaseSpans(this.marked);
   }
 }

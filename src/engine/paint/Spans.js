@@ -1,29 +1,39 @@
 // The part of a tile that has been touched, as one run of columns in each row.
 import { TILE_SIZE } from '../tiles/grid';
 
-export class Spans {
+const MOST_SPARE = 256;
+const spares = [];
+
+class Spans {
   constructor() {
-    this.from = new Int16Array(TILE_SIZE).fill(TILE_SIZE);
-    this.to = new Int16Array(TILE_SIZE);
+    this.from = new Int32Array(TILE_SIZE).fill(TILE_SIZE);
+    this.to = new Int32Array(TILE_SIZE);
     this.top = TILE_SIZE;
     this.bottom = 0;
   }
 
-  add(row, from, to) {
-    if (from < this.from[row]) this.from[row] = from;
-    if (to > this.to[row]) this.to[row] = to;
-    if (row < this.top) this.top = row;
-    if (row >= this.bottom) this.bottom = row + 1;
+  /** Call this after widening `from` and `to` in the rows from `top` up to `bottom`. */
+  reach(top, bottom) {
+    if (top < this.top) this.top = top;
+    if (bottom > this.bottom) this.bottom = bottom;
   }
 
+  /** `other` is more spans, or a shape's rows. */
   include(other) {
     const { from, to } = this;
-    for (let row = other.top; row < other.bottom; row++) {
-      if (other.from[row] < from[row]) from[row] = other.from[row];
-      if (other.to[row] > to[row]) to[row] = other.to[row];
+    const { from: otherFrom, to: otherTo, bottom } = other;
+    let firstRow = -1;
+    let lastRow = -1;
+    for (let row = other.top; row < bottom; row++) {
+      const first = otherFrom[row];
+      const end = otherTo[row];
+      if (first >= end) continue;
+      if (first < from[row]) from[row] = first;
+      if (end > to[row]) to[row] = end;
+      if (firstRow < 0) firstRow = row;
+      lastRow = row;
     }
-    this.top = Math.min(this.top, other.top);
-    this.bottom = Math.max(this.bottom, other.bottom);
+    if (firstRow >= 0) this.reach(firstRow, lastRow + 1);
   }
 
   isEmpty() {
@@ -36,4 +46,12 @@ export class Spans {
     this.top = TILE_SIZE;
     this.bottom = 0;
   }
+}
+
+/** Empty spans. They are reused, as a typed array is slow to make. */
+export const takeSpans = () => spares.pop() ?? new Spans();
+
+export function releaseSpans(spans) {
+  spans.clear();
+  if (spares.length < MOST_SPARE) spares.push(spans);
 }

@@ -11,9 +11,10 @@ const POINT_WORK = 30;
 // A pen that has been silent for this long is being held still.
 const HELD_AFTER_MS = 50;
 // The exact tail of a quick stroke costs as much as the rest of the frame, and is gone by the next.
-// It is drawn with fewer dabs, or with a single mark if the brush is wide.
-const WIDE_RADIUS = 16;
+// It is drawn with fewer dabs, straight if it is short, and as a single mark if the brush is wide.
 const SKETCHED_FROM_SPEED = 0.6;
+const LONGEST_STRAIGHT_TAIL_PX = 64;
+const WIDE_RADIUS = 16;
 
 /** A brush in which every setting that its kind does not obey has its default. */
 function effectiveBrush(partial) {
@@ -24,12 +25,16 @@ function effectiveBrush(partial) {
   return brush;
 }
 
-const copyOf = (state) => ({ ...state, carry: state.carry?.slice() ?? null });
+function copyOf(state) {
+  const copy = { ...state };
+  if (state.carry) copy.carry = state.carry.slice();
+  return copy;
+}
 
 /**
  * `readTile(key)` gives the layer's tile, or undefined, and is never written to. `tiles` holds the stroke's
- * own copy of each tile that it changed. The final pixels depend on the samples alone, and not on how
- * they were spread over calls.
+ * own copy of each tile that it changed, in bytes from `newPixels()`. The final pixels depend on the
+ * samples alone, and not on how they were spread over calls.
  */
 export function createStroke({ brush: settings, pointer, seed = 0, ...options }) {
   const brush = effectiveBrush(settings);
@@ -37,7 +42,6 @@ export function createStroke({ brush: settings, pointer, seed = 0, ...options })
   const dabAt = createDynamics(brush);
   const taperPx = taperLength(brush);
   const tiles = new Map();
-  const changedKeys = new Set();
   // Where painting stood at each of the surface's checkpoints, from which the end can be painted again.
   const restarts = [];
 
@@ -99,20 +103,21 @@ export function createStroke({ brush: settings, pointer, seed = 0, ...options })
 
   /** Paints on to the pen, in a way that the next frame takes back. */
   function paintTail(isMoving) {
-    const tail = path.tail(heldUntilMs);
-    if (tail.length === 0) return;
     const { surface } = medium;
+    const penPoint = isMoving && nextPoint > 0 ? path.pen() : null;
+    isTailSketched = penPoint !== null && penPoint.speed >= SKETCHED_FROM_SPEED;
+    const gap = isTailSketched ? penPoint.distance - paintedLength() : Infinity;
+    const pen = isTailSketched && dabOf(penPoint);
+    const isUnderBrush = isTailSketched && pen.radius >= Math.max(WIDE_RADIUS, gap);
+    if (isUnderBrush && pen.radius > medium.widestSketch) return;
+
     const tailState = copyOf(state);
+    tailState.isSketch = isTailSketched;
     surface.addCheckpoint();
     hasTail = true;
+    if (isUnderBrush) return medium.sketchTo(tailState, pen);
 
-    const last = tail[tail.length - 1];
-    const pen = dabOf(last);
-    isTailSketched = isMoving && nextPoint > 0 && last.speed >= SKETCHED_FROM_SPEED;
-    tailState.isSketch = isTailSketched;
-    const isUnderBrush = pen.radius >= Math.max(WIDE_RADIUS, last.distance - paintedLength());
-    if (isTailSketched && isUnderBrush) return medium.sketchTo(tailState, pen);
-
+    const tail = gap <= LONGEST_STRAIGHT_TAIL_PX ? [penPoint] : path.tail(heldUntilMs);
     const limit = surface.work + WORK_PER_ADVANCE;
     for (const point of tail) {
       if (surface.work < limit) medium.follow(tailState, dabOf(point));
@@ -153,14 +158,7 @@ export function createStroke({ brush: settings, pointer, seed = 0, ...options })
       if (isLifted || samples.length === 0) return;
       if (!medium) {
         const patternSeed = hashOf(Math.round(samples[0].x), Math.round(samples[0].y)) >>> 8;
-        medium = createMedium({
-          ...options,
-          brush,
-          seed,
-          patternSeed,
-          results: tiles,
-          changedKeys,
-        });
+        medium = createMedium({ ...options, brush, seed, patternSeed, results: tiles });
         state = medium.start();
       }
       path.add(samples);
@@ -185,10 +183,9 @@ export function createStroke({ brush: settings, pointer, seed = 0, ...options })
       return isLifted ? advanceLifted() : advanceDown(timeMs);
     },
 
-    takeChangedKeys() {
-      const keys = [...changedKeys];
-      changedKeys.clear();
-      return keys;
+    /** Calls `visit(key, pixels, top, bottom)` with the rows of each tile that changed since the last call. */
+    takeChanges(visit) {
+      medium?.surface.takeChanges(visit);
     },
   };
 }

@@ -4,6 +4,11 @@ export const clamp01 = (value) => (value < 0 ? 0 : value > 1 ? 1 : value);
 
 export const lerp = (from, to, t) => from + (to - from) * t;
 
+/** Math.hypot guards against overflow, which makes it many times slower. */
+export const lengthOf = (x, y) => Math.sqrt(x * x + y * y);
+
+export const gapBetween = (from, to) => lengthOf(to.x - from.x, to.y - from.y);
+
 /** Eases from 0 to 1 with no slope at either end. */
 export function smoothstep(value) {
   const t = clamp01(value);

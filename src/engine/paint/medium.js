@@ -70,8 +70,8 @@ export const reachOf = (brush) =>
 
 /**
  * `start()` makes the state of a stroke, `follow(state, dab)` paints up to a dab and `finish(state)` paints
- * the end. `sketchTo(state, dab)` is a cheap stand-in for both. `present()` then brings the results up to
- * date. `seed` varies spray, and `patternSeed` scatter, bristles and the mottle of a wash.
+ * the end. `sketchTo(state, dab)` is a cheap stand-in for both, for radii up to `widestSketch`: a wider
+ * brush lies under the pen already. `present()` then brings the results up to date. `seed` varies spray, and `patternSeed` scatter, bristles and the mottle of a wash.
  */
 export function createMedium({ brush, colour: hex, alphaLock, seed, patternSeed, ...layer }) {
   const colour = opaquePixel(hex);
@@ -101,6 +101,7 @@ export function createMedium({ brush, colour: hex, alphaLock, seed, patternSeed,
       heading: null,
       winding: 0,
       carry: null,
+      densest: 0,
     }),
     present: () => surface.present(shade),
   };

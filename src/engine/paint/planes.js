@@ -2,7 +2,7 @@
 import { TILE_SIZE } from '../tiles/grid';
 
 export const PLANE_LENGTH = TILE_SIZE * TILE_SIZE;
-const MOST_SPARE_OF_A_TYPE = 32;
+const MOST_SPARE_OF_A_TYPE = 48;
 
 const spares = new Map([Uint8Array, Uint16Array, Int32Array].map((Type) => [Type, []]));
 

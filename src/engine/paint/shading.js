@@ -6,42 +6,58 @@ import { paperTooth, washClouds } from './textures';
 
 const frameMarks = new Int32Array(PLANE_LENGTH);
 
-// A finder looks up the level of each pixel from `index` to `end`. It appends those that changed to
-// `marks`, as `index << 8 | level`, and returns the new count. `levelTable` explains the indices.
+// A finder looks up the level of each dirty pixel. It lists those that changed in `marks`, as
+// `index << 8 | level`, and returns their count. `levelTable` explains the indices.
 
-function findPlain({ ink, shown }, index, end, marks, count, { table }) {
-  for (; index < end; index++) {
-    const level = table[ink[index] >> 4];
-    if (level !== shown[index]) marks[count++] = (index << 8) | (shown[index] = level);
+function findPlain({ ink, shown, dirty }, marks, { table }) {
+  const { from, to, bottom } = dirty;
+  let count = 0;
+  for (let row = dirty.top; row < bottom; row++) {
+    for (let index = (row << 8) + from[row], end = (row << 8) + to[row]; index < end; index++) {
+      const level = table[ink[index] >> 4];
+      if (level !== shown[index]) marks[count++] = (index << 8) | (shown[index] = level);
+    }
   }
   return count;
 }
 
-function findGrained({ ink, shown }, index, end, marks, count, { table, tooth }) {
-  for (; index < end; index++) {
-    const level = table[((ink[index] >> 7) << 5) | (tooth[index] >> 3)];
-    if (level !== shown[index]) marks[count++] = (index << 8) | (shown[index] = level);
+function findGrained({ ink, shown, dirty }, marks, { table, tooth }) {
+  const { from, to, bottom } = dirty;
+  let count = 0;
+  for (let row = dirty.top; row < bottom; row++) {
+    for (let index = (row << 8) + from[row], end = (row << 8) + to[row]; index < end; index++) {
+      const level = table[((ink[index] >> 7) << 5) | (tooth[index] >> 3)];
+      if (level !== shown[index]) marks[count++] = (index << 8) | (shown[index] = level);
+    }
   }
   return count;
 }
 
 /** The texture is three parts cloud, at twice its size and moved by `offset`, to one part paper. */
-function findWashed(
-  { ink, shown, left, top },
-  index,
-  end,
-  marks,
-  count,
-  { table, tooth, clouds, offset },
-) {
-  const cloudRow = (((top + (index >> 8) + (offset >> 9)) >> 1) & 255) << 8;
-  const toCloudX = left + (offset & 511) - (index & ~255);
-  for (; index < end; index++) {
-    const texture = 3 * clouds[cloudRow | (((index + toCloudX) >> 1) & 255)] + tooth[index];
-    const level = table[((ink[index] >> 7) << 5) | (texture >> 5)];
-    if (level !== shown[index]) marks[count++] = (index << 8) | (shown[index] = level);
+function findWashed({ ink, shown, dirty, left, top }, marks, { table, tooth, clouds, offset }) {
+  const { from, to, bottom } = dirty;
+  let count = 0;
+  for (let row = dirty.top; row < bottom; row++) {
+    const cloudRow = (((top + row + (offset >> 9)) >> 1) & 255) << 8;
+    const toCloudX = left + (offset & 511) - (row << 8);
+    for (let index = (row << 8) + from[row], end = (row << 8) + to[row]; index < end; index++) {
+      const texture = 3 * clouds[cloudRow | (((index + toCloudX) >> 1) & 255)] + tooth[index];
+      const level = table[((ink[index] >> 7) << 5) | (texture >> 5)];
+      if (level !== shown[index]) marks[count++] = (index << 8) | (shown[index] = level);
+    }
   }
   return count;
+}
+
+/** A mixed colour can change where the level does not, so dirty pixels start again from the layer. */
+function startAgain({ base, shown, dirty }, pixels) {
+  for (let row = dirty.top; row < dirty.bottom; row++) {
+    const first = (row << 8) + dirty.from[row];
+    const end = (row << 8) + dirty.to[row];
+    if (first >= end) continue;
+    shown.fill(0, first, end);
+    pixels.set(base.subarray(first, end), first);
+  }
 }
 
 /** Returns `shade(tile)`. A tile's `colours` or `blurred` plane, if it has one, replaces the colour. */
@@ -58,19 +74,9 @@ export function createShading({ surface, brush, colour, action, alphaLock, isSol
 
   return (tile) => {
     if (!blend || (tile.isClear && !marksClear)) return;
-    const { dirty, colours } = tile;
-    let count = 0;
-    for (let row = dirty.top; row < dirty.bottom; row++) {
-      const first = (row << 8) + dirty.from[row];
-      const end = (row << 8) + dirty.to[row];
-      if (first >= end) continue;
-      // A mixed colour can change where the level does not, so those pixels start again from the layer.
-      if (colours && tile.pixels) {
-        tile.shown.fill(0, first, end);
-        surface.resultOf(tile).set(tile.base.subarray(first, end), first);
-      }
-      count = find(tile, first, end, frameMarks, count, lookups);
-    }
+    const { colours } = tile;
+    if (colours && tile.pixels) startAgain(tile, surface.resultOf(tile));
+    const count = find(tile, frameMarks, lookups);
     if (count > 0)
       blend(surface.resultOf(tile), tile.base, frameMarks, count, colours ?? tile.blurred);
   };

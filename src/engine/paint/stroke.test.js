@@ -123,7 +123,11 @@ describe('with any settings', () => {
         const live = start(brush, options);
         const shown = new Map();
         const show = () =>
-          live.takeChangedKeys().forEach((key) => shown.set(key, live.tiles.get(key).slice()));
+          live.takeChanges((key, pixels, top, bottom) => {
+            if (!shown.has(key)) shown.set(key, STRIPES.slice());
+            const [start, end] = [top, bottom].map((row) => row * TILE_SIZE * 4);
+            shown.get(key).set(pixels.subarray(start, end), start);
+          });
         samples.forEach((sample, index) => {
           live.add([sample]);
           live.advance(sample.timeMs);

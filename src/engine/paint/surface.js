@@ -1,8 +1,8 @@
 // The scratch tiles that one stroke paints on, with checkpoints for taking its latest marks back.
-import { TILE_SIZE, tileKey } from '../tiles/grid';
+import { TILE_BYTES, TILE_SIZE, tileKey } from '../tiles/grid';
 import { Backup } from './Backup';
 import { PLANE_LENGTH, releasePlane } from './planes';
-import { Spans } from './Spans';
+import { releaseSpans, takeSpans } from './Spans';
 
 const CLEAR = new Int32Array(PLANE_LENGTH);
 const PLANES = ['ink', 'colours', 'shown', 'blurred'];
@@ -15,19 +15,29 @@ function wordsOf(bytes) {
 
 function releaseTile(tile) {
   for (const name of PLANES) if (tile[name]) releasePlane(tile[name]);
+  releaseSpans(tile.marked);
+  releaseSpans(tile.dirty);
 }
 
 const releaseBackups = (backups) => backups.forEach((backup) => backup.release());
 
 /**
  * `prepare(tile)` gives a tile the planes that the brush needs, when it is first painted on. New pixels
- * go into the `results` map, and the keys of those that change into the `changedKeys` set.
+ * go into the `results` map.
  */
-export function createSurface({ width, height, readTile, prepare, results, changedKeys }) {
+export function createSurface({
+  width,
+  height,
+  readTile,
+  prepare,
+  results,
+  newPixels = () => new Uint8Array(TILE_BYTES),
+}) {
   const columns = Math.ceil(width / TILE_SIZE);
   const bases = [];
   const scratch = new Map();
   const touched = [];
+  const changed = [];
   const checkpoints = [];
 
   const baseOf = (column, row) =>
@@ -42,9 +52,12 @@ export function createSurface({ width, height, readTile, prepare, results, chang
       base,
       isClear: base === CLEAR,
       // Painters add to `marked`. It passes into `dirty`, which is what must be shaded again.
-      marked: new Spans(),
-      dirty: new Spans(),
+      marked: takeSpans(),
+      dirty: takeSpans(),
       isTouched: false,
+      // The rows that have been shaded since the screen last asked.
+      changedTop: TILE_SIZE,
+      changedBottom: 0,
       ink: null,
       colours: null,
       shown: null,
@@ -60,8 +73,9 @@ export function createSurface({ width, height, readTile, prepare, results, chang
     const tile = scratch.get(row * columns + column) ?? createTile(column, row);
     if (checkpoints.length > 0) {
       const backups = checkpoints[checkpoints.length - 1];
-      if (!backups.has(tile)) backups.set(tile, new Backup(tile, top));
-      backups.get(tile).keepRows(top, bottom);
+      let backup = backups.get(tile);
+      if (!backup) backups.set(tile, (backup = new Backup(tile, top)));
+      backup.keepRows(top, bottom);
     }
     if (!tile.isTouched) touch(tile);
     return tile;
@@ -92,14 +106,15 @@ export function createSurface({ width, height, readTile, prepare, results, chang
     work: 0,
 
     /**
-     * Calls `paint(tile, left, top, right, bottom)` with each tile's part of a box, in that tile's own
-     * pixels. The box is in canvas pixels, and `stepX` and `stepY` (1 or -1) set the order.
+     * Calls `paint(tile, left, top, right, bottom, mark)` with each tile's part of a box, in that tile's
+     * own pixels. It returns its work. The box is in whole canvas pixels, and `stepX` and `stepY` (1 or
+     * -1) set the order.
      */
-    visit(box, paint, stepX = 1, stepY = 1) {
-      const left = Math.max(0, Math.floor(box.left)) | 0;
-      const top = Math.max(0, Math.floor(box.top)) | 0;
-      const right = Math.min(width, Math.ceil(box.right)) | 0;
-      const bottom = Math.min(height, Math.ceil(box.bottom)) | 0;
+    visit(box, paint, mark, stepX = 1, stepY = 1) {
+      const left = Math.max(0, box.left);
+      const top = Math.max(0, box.top);
+      const right = Math.min(width, box.right);
+      const bottom = Math.min(height, box.bottom);
       if (left >= right || top >= bottom) return;
       const firstColumn = left >> 8;
       const lastColumn = (right - 1) >> 8;
@@ -115,25 +130,40 @@ export function createSurface({ width, height, readTile, prepare, results, chang
         let column = stepX > 0 ? firstColumn : lastColumn;
         for (; column >= firstColumn && column <= lastColumn; column += stepX) {
           const tile = openTile(column, row, fromRow, toRow);
-          paint(
+          this.work += paint(
             tile,
             Math.max(0, left - tile.left),
             fromRow,
             Math.min(TILE_SIZE, right - tile.left),
             toRow,
+            mark,
           );
         }
       }
     },
 
-    /** The tile's new pixels, which start as a copy of the layer's. Asking marks the tile as changed. */
+    /** The tile's new pixels, which start as a copy of the layer's. Asking counts its dirty rows as changed. */
     resultOf(tile) {
       if (!tile.pixels) {
-        tile.pixels = new Int32Array(tile.isClear ? PLANE_LENGTH : tile.base);
-        results.set(tile.key, new Uint8Array(tile.pixels.buffer));
+        const bytes = newPixels();
+        results.set(tile.key, bytes);
+        tile.pixels = wordsOf(bytes);
+        if (tile.isClear) tile.pixels.fill(0);
+        else tile.pixels.set(tile.base);
       }
-      changedKeys.add(tile.key);
+      if (tile.changedBottom === 0) changed.push(tile);
+      tile.changedTop = Math.min(tile.changedTop, tile.dirty.top);
+      tile.changedBottom = Math.max(tile.changedBottom, tile.dirty.bottom);
       return tile.pixels;
+    },
+
+    takeChanges(visit) {
+      for (const tile of changed) {
+        visit(tile.key, results.get(tile.key), tile.changedTop, tile.changedBottom);
+        tile.changedTop = TILE_SIZE;
+        tile.changedBottom = 0;
+      }
+      changed.length = 0;
     },
 
     /** Calls `shade(tile)` to bring the result of each touched tile up to date over its `dirty` spans. */
@@ -156,10 +186,10 @@ export function createSurface({ width, height, readTile, prepare, results, chang
     /** Takes back every mark since the newest checkpoint, and removes it. */
     rollBack() {
       collectMarks();
-      for (const [tile, backup] of checkpoints.pop()) {
+      for (const backup of checkpoints.pop().values()) {
         backup.restore();
         backup.release();
-        if (!tile.isTouched) touch(tile);
+        if (!backup.tile.isTouched) touch(backup.tile);
       }
     },
 

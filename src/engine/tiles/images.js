@@ -1,4 +1,5 @@
 // Moves pixels between byte arrays, Skia images and PNG files.
+import { inOwnBuffer } from '../../utils/inOwnBuffer';
 import { Refusal } from '../Refusal';
 import { TILE_SIZE } from './grid';
 
@@ -19,19 +20,15 @@ export function using(resource, work) {
   }
 }
 
-// `pixels` are premultiplied RGBA, and fill their buffer.
-export function imageFromPixels(graphics, pixels, width = TILE_SIZE, height = TILE_SIZE) {
-  const { Skia } = graphics;
-  return using(Skia.Data.fromBytes(pixels), (data) =>
-    Skia.Image.MakeImage(pixelFormat(graphics, width, height), data, width * 4),
-  );
-}
+// `pixels` are premultiplied RGBA.
+export const imageFromPixels = (graphics, pixels, width = TILE_SIZE, height = TILE_SIZE) =>
+  graphics.makeImage(pixels, width, height);
 
 // Reads only the header, so the size can be checked before any memory is spent. Null if unreadable.
 export function imageFromFile({ Skia }, bytes) {
-  // A phone's Skia reads a view's whole buffer.
-  const whole = bytes.byteLength === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes);
-  return using(Skia.Data.fromBytes(whole), (data) => Skia.Image.MakeImageFromEncoded(data));
+  return using(Skia.Data.fromBytes(inOwnBuffer(bytes)), (data) =>
+    Skia.Image.MakeImageFromEncoded(data),
+  );
 }
 
 export function newSurface(graphics, width, height) {

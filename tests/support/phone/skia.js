@@ -1,6 +1,6 @@
 // Real Skia through CanvasKit, with surfaces that are premultiplied as a phone's are.
 const { Mock } = require('@shopify/react-native-skia/lib/module/mock');
-const { makeDirectSurface } = require('../../../src/utils/directSurface');
+const { makeDirectSurface } = require('../../../src/utils/directSkia');
 
 // These two reach for native modules as they load.
 jest.mock('@shopify/react-native-skia/lib/module/Platform', () => ({

@@ -2,7 +2,7 @@
 import { FULL_INK, INK_PER_DENSITY } from '../levels';
 import { lerp } from '../maths';
 import { BLOCK, LARGEST_CELL, MARGIN_CELLS, blurBlock } from './blurredBlock';
-import { PROFILE_PEAK, tipProfile } from './profiles';
+import { PROFILE_PEAK, createProfiles } from './profiles';
 import { ONE, OUTLINE } from './runs';
 
 const BLOCK_WORK = 4 * BLOCK * BLOCK;
@@ -13,6 +13,7 @@ export const BLUR_REACH = BLOCK + MARGIN_CELLS * LARGEST_CELL;
 /** A ribbon's painter. Larger and stronger brushes blur over larger cells. */
 export function createBlurrer(surface, brush) {
   const strength = brush.strength / 100;
+  const profileAt = createProfiles(brush.hardness / 100, 1);
   const wantedCell = lerp(0.25, 1, strength) * (1.6 + brush.size / 18);
   const cell = Math.max(
     1,
@@ -34,7 +35,7 @@ export function createBlurrer(surface, brush) {
   }
 
   function begin(state, { from, to }) {
-    const fade = tipProfile(Math.max(from.radius, to.radius), brush.hardness / 100, 1);
+    const fade = profileAt(Math.max(from.radius, to.radius));
     const inkShare = (inkPerProfile * (from.amount + to.amount)) / 2;
     return (tile, run) => {
       blurUnder(tile, run);

@@ -1,5 +1,5 @@
 // The shape that a flat nib sweeps between two dabs: the convex hull of its two rectangles.
-import { halfPlane, spanInside } from './halfPlanes';
+import { cropRows, halfPlane } from './halfPlanes';
 
 /** The way that a flat tip's wide side runs, and its thin side as a share of that. Y points down. */
 export function nibOf({ angle, thickness }) {
@@ -36,43 +36,53 @@ function chainOf(sorted) {
   return chain.slice(0, -1);
 }
 
-/** Has the same parts as `roundShape`. */
-export function flatShape(from, to, nib) {
+function sidesOf(from, to, nib) {
   // Sorting along a skew axis keeps rounding from shuffling the corners of an upright side.
   const order = ({ x, y }) => x + y * 0.0137;
   const corners = [...cornersOf(from, nib), ...cornersOf(to, nib)].sort(
     (a, b) => order(a) - order(b),
   );
   const hull = [...chainOf(corners), ...chainOf(corners.reverse())];
-  const sides = hull.map((corner, index) => {
+  return hull.map(({ x, y }, index) => {
     const next = hull[(index + 1) % hull.length];
-    const length = Math.hypot(next.x - corner.x, next.y - corner.y);
-    return halfPlane(
-      corner.x,
-      corner.y,
-      (corner.y - next.y) / length,
-      (next.x - corner.x) / length,
-    );
+    const length = Math.hypot(next.x - x, next.y - y);
+    return halfPlane(x, y, (y - next.y) / length, (next.x - x) / length);
   });
+}
 
-  return {
-    edgeWidth: 1,
+/** Is used as a `RoundShape` is. */
+export class FlatShape {
+  constructor(from, to, nib) {
+    this.sides = sidesOf(from, to, nib);
+    this.edgeWidth = 1;
+    this.narrowest = Math.min(from.radius, to.radius);
+  }
 
-    depthAt(x, y) {
-      let least = Infinity;
-      for (let index = 0; index < sides.length; index++) {
-        const side = sides[index];
-        const depth = (x - side.x) * side.inX + (y - side.y) * side.inY;
-        if (depth < least) least = depth;
+  cut(rows, tile, grow) {
+    for (const { x, y, inX, inY } of this.sides)
+      cropRows(rows, tile, halfPlane(x - inX * grow, y - inY * grow, inX, inY));
+  }
+
+  isDeeperThan(depth) {
+    return this.narrowest > depth;
+  }
+
+  measure({ ink, left, top }, runs, count, inkPerPx, inkAtEdge, most) {
+    const { sides } = this;
+    for (let at = 0; at < count; at += 2) {
+      const y = top + (runs[at] >> 8) + 0.5;
+      for (let index = runs[at], end = runs[at + 1]; index < end; index++) {
+        if (ink[index] >= most) continue;
+        const x = left + (index & 255) + 0.5;
+        let least = Infinity;
+        for (let each = 0; each < sides.length; each++) {
+          const side = sides[each];
+          const depth = (x - side.x) * side.inX + (y - side.y) * side.inY;
+          if (depth < least) least = depth;
+        }
+        const value = least * inkPerPx + inkAtEdge;
+        if (value > ink[index]) ink[index] = value < most ? value : most;
       }
-      return least;
-    },
-
-    outline(grow) {
-      const grown = sides.map(({ x, y, inX, inY }) =>
-        halfPlane(x - inX * grow, y - inY * grow, inX, inY),
-      );
-      return (y, span) => spanInside(grown, y, span);
-    },
-  };
+    }
+  }
 }

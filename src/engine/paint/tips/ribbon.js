@@ -1,5 +1,6 @@
 // A stroke as a ribbon: pieces that meet edge to edge, so that one pass visits each pixel once and
 // knows where it lies across the stroke and along it. Bristles, wet mixing, smudge and blur use it.
+import { gapBetween } from '../maths';
 import { walkPiece } from './runs';
 
 const LARGEST_PIVOT = (10 * Math.PI) / 180;
@@ -10,14 +11,13 @@ const BLUNTEST_CAP = 0.15;
 
 const headingAt = (angle) => ({ angle, x: Math.cos(angle), y: Math.sin(angle) });
 const headingBetween = (from, to) => headingAt(Math.atan2(to.y - from.y, to.x - from.x));
-const gapBetween = (from, to) => Math.hypot(to.x - from.x, to.y - from.y);
 const EASTWARDS = headingAt(0);
 
 /**
  * Cuts a stroke into pieces. A piece has `from` and `to` dabs, a `length`, its `heading` and the `entry`
  * heading of the piece before. One with a `cap` is a rounded end, that many radii long: negative at the
- * start. `isReversed` marks the first piece after the stroke has doubled back, and `isTap` the two ends
- * of a stroke that never moved.
+ * start. Its `kind` is 'reversed' for the first piece after the stroke has doubled back, and 'tap' for
+ * the two ends of a stroke that never moved.
  *
  * `painter.begin(state, piece)` returns the `paintRun` for `walkPiece`, or nothing to skip the piece.
  * The painter also gives its `pixelWork`, the `capShare` of the radius that its ends stick out, and its
@@ -25,11 +25,11 @@ const EASTWARDS = headingAt(0);
  * and begun again. A ribbon folds over on the inside of a turn that is tighter than its own width.
  */
 export function createRibbon(surface, painter) {
-  const { capShare, tightestTurn = Infinity, widestSketch = Infinity } = painter;
+  const { capShare, tightestTurn = Infinity, widestSketch } = painter;
 
-  function paint(state, from, to, heading, cap = 0, flags = null) {
+  function paint(state, from, to, heading, cap = 0, kind = null) {
     const entry = cap ? heading : state.heading;
-    const piece = { from, to, length: gapBetween(from, to), heading, entry, cap, ...flags };
+    const piece = { from, to, length: gapBetween(from, to), heading, entry, cap, kind };
     const paintRun = painter.begin(state, piece);
     if (paintRun) walkPiece(surface, piece, painter.pixelWork, paintRun);
     state.heading = heading;
@@ -44,9 +44,14 @@ export function createRibbon(surface, painter) {
     if (Math.abs(bend) > SHARPEST_BEND || Math.abs(state.winding) > tightestTurn) {
       state.winding = 0;
       paint(state, dab, dab, state.heading, capShare);
-      return paint(state, dab, dab, heading, -capShare, {
-        isReversed: Math.abs(bend) > Math.PI / 2,
-      });
+      return paint(
+        state,
+        dab,
+        dab,
+        heading,
+        -capShare,
+        Math.abs(bend) > Math.PI / 2 ? 'reversed' : null,
+      );
     }
     const pivots = Math.ceil(Math.abs(bend) / LARGEST_PIVOT);
     for (let pivot = 1; pivot < pivots; pivot++) {
@@ -55,13 +60,14 @@ export function createRibbon(surface, painter) {
   }
 
   function paintEnds(state, dab, heading) {
-    const flags = { isTap: !heading };
-    paint(state, dab, dab, heading ?? EASTWARDS, -capShare, flags);
-    paint(state, dab, dab, heading ?? EASTWARDS, capShare, flags);
+    const kind = heading ? null : 'tap';
+    paint(state, dab, dab, heading ?? EASTWARDS, -capShare, kind);
+    paint(state, dab, dab, heading ?? EASTWARDS, capShare, kind);
   }
 
   return {
     closestSpacing: 0.15,
+    widestSketch,
 
     sweep(state, start, to) {
       const from = (state.tip ??= start);
@@ -85,10 +91,10 @@ export function createRibbon(surface, painter) {
       else paintEnds(state, tip, null);
     },
 
-    /** Stands in for the way to a nearby pen with one stretched cap, up to the painter's `widestSketch` radius. */
+    /** Stands in for the way to a nearby pen with one stretched cap. */
     sketchTo(state, pen) {
       const { tip, heading } = state;
-      if (heading && pen.radius <= widestSketch)
+      if (heading)
         paint(state, tip, tip, heading, BLUNTEST_CAP + gapBetween(tip, pen) / tip.radius);
     },
 

@@ -4,7 +4,7 @@
 import { largestRadius } from '../../brushes/dynamics';
 import { lerp } from '../maths';
 import { lockedTo, mixPixels } from '../pixels';
-import { PROFILE_PEAK, tipProfile } from './profiles';
+import { PROFILE_PEAK, createProfiles } from './profiles';
 import { ONE, OUTLINE } from './runs';
 
 // A lane is five numbers: premultiplied red, green, blue and alpha, then the share that the next pixel
@@ -111,22 +111,22 @@ function smudgeRun(colours, run, state, middle, profile, firmness, pickUp) {
 /** A ribbon's painter. It changes the `colours` plane, and keeps its lanes in `state.carry`. */
 export function createSmudger(brush) {
   const strength = brush.strength / 100;
+  const profileAt = createProfiles(brush.hardness / 100, 1);
   const middle = Math.ceil(largestRadius(brush)) + 2;
   const trailPerWidth = 0.12 + (0.5 * strength) / (1.1 - strength);
   const firmness = lerp(0.5, 1, strength) / PROFILE_PEAK;
 
-  function begin(state, { from, to, length, isReversed, isTap }) {
+  function begin(state, { from, to, length, kind }) {
     // A tap has no direction to drag in.
-    if (isTap) return null;
+    if (kind === 'tap') return null;
     const carry = (state.carry ??= new Float64Array((2 * middle + 1) * LANE).fill(1));
-    state.densest ??= 0;
     const radius = Math.max(from.radius, to.radius);
-    if (isReversed) mirrorLanes(carry);
+    if (kind === 'reversed') mirrorLanes(carry);
     if (length) spreadLanes(carry, middle, radius + 0.5, length);
 
     const trailPx = radius * trailPerWidth * (from.amount + to.amount);
     const pickUp = 1 / Math.max(EDGE_SHORTENING, trailPx);
-    const profile = tipProfile(radius, brush.hardness / 100, 1);
+    const profile = profileAt(radius);
     return (tile, run) => smudgeRun(tile.colours, run, state, middle, profile, firmness, pickUp);
   }
 

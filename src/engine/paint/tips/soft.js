@@ -2,86 +2,89 @@
 import { INK_PER_DENSITY, densityOf } from '../levels';
 import { lerp } from '../maths';
 import { nibOf } from './flatShape';
-import { boxRound, columnAt } from './halfPlanes';
-import { tipProfile } from './profiles';
+import { boxRound } from './halfPlanes';
+import { createProfiles } from './profiles';
 import { ONE, OUTLINE } from './runs';
 
 const SQUARE_ONE = OUTLINE * ONE;
 // Keeps the product of a profile and a peak within 31 bits.
 const MOST_PEAK_INK = 2 ** 19;
 const ROW_WORK = 16;
+const ROUND_NIB = { x: 1, y: 0, thickness: 1 };
 
-/**
- * The squared distance is a parabola along a row, so two additions step it from pixel to pixel.
- * A sum that overflows 16 bits sets them all.
- */
-function addRun(ink, first, end, profile, peak, square, slope, curvature) {
-  for (let index = first; index < end; index++) {
-    const sum = ink[index] + ((profile[square >> 16] * peak) >> 12);
-    ink[index] = sum | ((0xffff - sum) >> 31);
-    square += slope;
-    slope += curvature;
+/** Returns the work done. */
+function paintDab(tile, left, top, right, bottom, { dab, nib, profile, peak }) {
+  const { ink, marked } = tile;
+  const { from: markedFrom, to: markedTo } = marked;
+  const x = dab.x - tile.left - 0.5;
+  const y = dab.y - tile.top - 0.5;
+  const wide = dab.radius + 0.5;
+  const thin = Math.max(0.5, dab.radius * nib.thickness) + 0.5;
+  // The ellipse is xx·dx² + 2·xy·dx·dy + yy·dy² = 1, with half a pixel added for its edge.
+  const wideTerm = 1 / (wide * wide);
+  const thinTerm = 1 / (thin * thin);
+  const xx = wideTerm * nib.x * nib.x + thinTerm * nib.y * nib.y;
+  const widest = 1 / xx;
+  const shear = (thinTerm - wideTerm) * nib.x * nib.y * widest;
+  const rowTerm = wideTerm * thinTerm * widest;
+  const one = SQUARE_ONE;
+  const scale = xx * one;
+  const curvature = (2 * scale + 0.5) | 0;
+  const { sqrt } = Math;
+  let area = 0;
+
+  for (let row = top; row < bottom; row++) {
+    const least = rowTerm * (row - y) * (row - y);
+    if (least >= 1) continue;
+    const middle = x + shear * (row - y);
+    const half = sqrt((1 - least) * widest);
+    // Counting down from the right rounds up.
+    const first = middle - half <= left ? left : right - ((right - middle + half) | 0);
+    const end = middle + half >= right ? right : right - ((right - middle - half) | 0);
+    if (first >= end) continue;
+    if (first < markedFrom[row]) markedFrom[row] = first;
+    if (end > markedTo[row]) markedTo[row] = end;
+    area += end - first;
+
+    // The squared distance is a parabola along a row, so two additions step it from pixel to pixel.
+    const across = first - middle;
+    let square = (scale * across * across + least * one + 0x8000) | 0;
+    let slope = (scale * (2 * across + 1) + 1) | 0;
+    for (let index = (row << 8) + first, last = (row << 8) + end; index < last; index++) {
+      const sum = ink[index] + ((profile[square >> 16] * peak) >> 12);
+      // A sum that overflows 16 bits sets them all.
+      ink[index] = sum | ((0xffff - sum) >> 31);
+      square = (square + slope) | 0;
+      slope = (slope + curvature) | 0;
+    }
   }
+  if (area > 0) marked.reach(top, bottom);
+  return area + ROW_WORK * (bottom - top);
 }
 
-/** Returns `addDab(dab, hardness, weight)`, with a hardness from 0 to 1. */
-export function createDabber(surface, flow, nib = { x: 1, y: 0, thickness: 1 }) {
+/** Returns `addDab(dab, weight)`, for a hardness from 0 to 1. */
+export function createDabber(surface, hardness, flow, nib = ROUND_NIB) {
   const flowInk = densityOf(flow / 100) * INK_PER_DENSITY;
+  const profileAt = createProfiles(hardness, flow);
 
-  return (dab, hardness, weight) => {
-    const { x, y, radius } = dab;
-    const thin = Math.max(0.5, radius * nib.thickness);
-    const profile = tipProfile(thin, hardness, flow);
+  return (dab, weight) => {
+    const profile = profileAt(Math.max(0.5, dab.radius * nib.thickness));
     const peak = Math.min(MOST_PEAK_INK, flowInk * weight) | 0;
-    // The ellipse is xx·dx² + 2·xy·dx·dy + yy·dy² = 1, with half a pixel added for its edge.
-    const wideTerm = 1 / ((radius + 0.5) * (radius + 0.5));
-    const thinTerm = 1 / ((thin + 0.5) * (thin + 0.5));
-    const xx = wideTerm * nib.x * nib.x + thinTerm * nib.y * nib.y;
-    const shear = ((thinTerm - wideTerm) * nib.x * nib.y) / xx;
-    const rowTerm = (wideTerm * thinTerm) / xx;
-    const scale = xx * SQUARE_ONE;
-    const curvature = Math.round(2 * scale) | 0;
-
-    surface.visit(boxRound(dab, dab, 1, 0.5), (tile, left, top, right, bottom) => {
-      let work = 0;
-      for (let row = top; row < bottom; row++) {
-        const down = tile.top + row + 0.5 - y;
-        const least = rowTerm * down * down;
-        if (least >= 1) continue;
-        const middle = x + shear * down;
-        const half = Math.sqrt((1 - least) / xx);
-        const first = columnAt(middle - half, tile, left, right);
-        const end = columnAt(middle + half, tile, left, right);
-        if (first >= end) continue;
-        const across = tile.left + first + 0.5 - middle;
-        const square = (scale * across * across + least * SQUARE_ONE + 0x8000) | 0;
-        const slope = (scale * (2 * across + 1) + 1) | 0;
-        addRun(
-          tile.ink,
-          (row << 8) + first,
-          (row << 8) + end,
-          profile,
-          peak,
-          square,
-          slope,
-          curvature,
-        );
-        tile.marked.add(row, first, end);
-        work += ROW_WORK + end - first;
-      }
-      surface.work += work;
-    });
+    surface.visit(boxRound(dab, dab, 1, 0.5), paintDab, { dab, nib, profile, peak });
   };
 }
 
 export function createSoftTip(surface, brush) {
   const nib = brush.tip === 'flat' ? nibOf(brush) : undefined;
   const hardness = brush.hardness / 100;
-  const addDab = createDabber(surface, brush.flow, nib);
+  const addDab = createDabber(surface, hardness, brush.flow, nib);
   // Soft dabs can lie further apart before the gaps between them show, and grain hides them too.
   const share = Math.min(0.2, lerp(0.05, 0.2, 1 - hardness) + (0.3 * brush.grain) / 100);
   return {
-    stamp: (state, dab, weight) => addDab(dab, hardness, weight * dab.amount * dab.load ** 3),
+    stamp(state, dab, weight) {
+      const { amount, load } = dab;
+      addDab(dab, weight * amount * load * load * load);
+    },
     closestSpacing: share,
     // A nib's dabs are spaced by its thin side, or they would not meet.
     spacedWidth: nib?.thickness,

@@ -9,7 +9,7 @@ const FEWEST_FIRST_SPECKS = 6;
 const SPECK_WORK = 60;
 
 export function createSprayTip(surface, brush, seed) {
-  const addDab = createDabber(surface, brush.flow);
+  const addDab = createDabber(surface, 1, brush.flow);
   const largestSpeck = 0.7 + brush.size / 160;
   const speckArea = Math.PI * lerp(0.5, largestSpeck, 0.4) ** 2;
   const focus = lerp(2.5, 1, brush.hardness / 100);
@@ -30,7 +30,7 @@ export function createSprayTip(surface, brush, seed) {
       // With a focus of 1 the specks lie evenly. Above it they thin out as (1 - r²)^(focus - 1).
       const share = Math.sqrt(1 - (1 - (bits >>> 20) / 4096) ** (1 / focus));
       const away = share * Math.max(0, dab.radius - radius);
-      addDab({ x: dab.x + away * Math.cos(turn), y: dab.y + away * Math.sin(turn), radius }, 1, 1);
+      addDab({ x: dab.x + away * Math.cos(turn), y: dab.y + away * Math.sin(turn), radius }, 1);
     }
     surface.work += count * SPECK_WORK;
   }

@@ -137,5 +137,5 @@ export function wetTip(surface, mixer, tip, reach) {
     mixUnder(state, from, to);
     tip.sweep(state, from, to);
   }
-  return { ...tip, sketchTo: null, stamp, sweep: tip.sweep && sweep };
+  return { ...tip, widestSketch: Infinity, stamp, sweep: tip.sweep && sweep };
 }
