@@ -27,8 +27,8 @@ beforeEach(() => {
   requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
 });
 
-function cached(content) {
-  const file = new File(Paths.cache, 'picked');
+function cached(content, name = 'picked') {
+  const file = new File(Paths.cache, name);
   file.write(content);
   return file.uri;
 }
@@ -58,12 +58,21 @@ test.each([
 ])(
   'a library photo of type %s is encoded again within the limit',
   async (mimeType, size, saved) => {
-    launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///photo', mimeType }] });
+    launchImageLibraryAsync.mockResolvedValue({
+      assets: [{ uri: cached('photo', 'original'), mimeType }],
+    });
     ImageManipulator.manipulate.mockReturnValue(manipulatorOf(size));
     expect(Buffer.from((await pickPhoto()).bytes).toString()).toBe(saved);
     expect(fs.readdirSync(cacheFolder)).toEqual([]);
   },
 );
+
+test('a photo whose file is cut off is refused, and its copy goes', async () => {
+  const uri = cached(Uint8Array.of(0xff, 0xd8, 0xff, 0xda, 0, 2, 1, 2, 3));
+  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri, mimeType: 'image/jpeg' }] });
+  expect(await pickPhoto()).toEqual({ refused: expect.stringContaining('ends too early') });
+  expect(fs.readdirSync(cacheFolder)).toEqual([]);
+});
 
 test('a cancelled pick and denied access give no photo', async () => {
   launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });

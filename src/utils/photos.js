@@ -1,6 +1,8 @@
 // Asks for a library photo and hands it over ready to draw on or upload.
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { CUT_OFF_MESSAGE, isCutOff } from './cutOffPicture';
 import { preparePhoto, UNREADABLE } from './preparePhoto';
+import { readPicked, releasePhoto } from './photoCopies';
 
 export { preparePhoto };
 
@@ -15,6 +17,13 @@ export async function pickPhoto() {
   );
   if (!picked) return { refused: UNREADABLE };
   if (picked.canceled) return { cancelled: true };
-  const [{ uri, mimeType }] = picked.assets;
-  return preparePhoto(uri, mimeType ?? 'image/png');
+  const [asset] = picked.assets;
+  try {
+    if (isCutOff(await readPicked(asset))) return { refused: CUT_OFF_MESSAGE };
+    return await preparePhoto(asset.uri, asset.mimeType ?? 'image/png');
+  } catch {
+    return { refused: UNREADABLE };
+  } finally {
+    releasePhoto(asset.uri);
+  }
 }

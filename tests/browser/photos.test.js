@@ -2,6 +2,8 @@
 const fs = require('node:fs');
 const sharp = require('sharp');
 const { openApp } = require('../support/browser');
+const { button, openNewDrawing, press } = require('../support/editor');
+const { eventually } = require('../support/eventually');
 const { readPixels } = require('../support/pixels');
 const { describeWithSharedData, sharedFile } = require('../support/sharedData');
 const { loadModules } = require('./support/loadModules');
@@ -41,6 +43,24 @@ describeWithSharedData('a photo with an EXIF orientation', () => {
       expect(difference / (data.length / 7)).toBeLessThan(10);
     }
   });
+});
+
+test('half a JPEG is refused in the Editor, though the browser would show it', async () => {
+  const page = await openNewDrawing();
+  const whole = await plain(600, 600, '#3366cc').jpeg().toBuffer();
+  async function importFile(buffer) {
+    for (const step of ['Menu', 'Import photo']) await press(page, step);
+    const [chooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      press(page, 'As a layer'),
+    ]);
+    await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  }
+  await importFile(whole.subarray(0, whole.length / 2));
+  await page.getByRole('alert').getByText('its file ends too early').waitFor();
+  expect(await button(page, 'Undo').isDisabled()).toBe(true);
+  await importFile(whole);
+  await eventually(async () => expect(await button(page, 'Undo').isDisabled()).toBe(false));
 });
 
 test('a photo loses its location and excess size, keeps transparency, or is refused', async () => {

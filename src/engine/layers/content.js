@@ -1,4 +1,5 @@
 // Where a layer's paint lies, and how images and crops become tiles.
+import { CUT_OFF_MESSAGE, isCutOff } from '../../utils/cutOffPicture';
 import { isWholePng, pngSize } from '../files/pngChecks';
 import { Refusal } from '../Refusal';
 import { keysInRect, tileRect } from '../tiles/grid';
@@ -87,6 +88,7 @@ export async function tilesFromImage(core, image, x, y, { onProgress, ...size } 
 
 // A photo centred on the canvas, shrunk to fit it, and with `enlarge` grown to fit it too.
 export async function tilesFromPhoto(core, artwork, bytes, { enlarge, onProgress }) {
+  if (isCutOff(bytes)) throw new Refusal(CUT_OFF_MESSAGE);
   const isDamagedPng = pngSize(bytes) && !(await isWholePng(bytes));
   const image = !isDamagedPng && imageFromFile(core.graphics, bytes);
   if (!image) throw new Refusal('That file is not a PNG, JPEG or WebP picture, or it is damaged');

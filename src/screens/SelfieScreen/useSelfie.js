@@ -6,6 +6,7 @@ import { useDispatch } from 'react-redux';
 import { useAttempt } from '../../hooks/useAttempt';
 import { usePhotoChoice } from '../../hooks/usePhotoChoice';
 import { startTracedEntry } from '../../store/community/entering';
+import { releasePhoto } from '../../utils/photoCopies';
 import { preparePhoto } from '../../utils/photos';
 
 function useCameraAccess() {
@@ -46,6 +47,7 @@ export function useSelfie({ challenge, onStarted }) {
     const taken = await camera.current.takePictureAsync({ isImageMirror: true }).catch(() => null);
     if (!taken) throw new Error('The camera took no photo. Try again.');
     const { bytes, refused } = await preparePhoto(taken.uri);
+    releasePhoto(taken.uri);
     if (refused) throw new Error(refused);
     await start(bytes);
   }
