@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { Coverable } from './src/components/Coverable';
 import { CrashScreen } from './src/components/CrashScreen';
 import { LaunchGate } from './src/components/LaunchGate';
 import { ThemedPaper } from './src/components/ThemedPaper';
@@ -17,7 +18,9 @@ export function AppProviders({ store, children }) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <Provider store={store}>
-          <ThemedPaper>{children}</ThemedPaper>
+          <ThemedPaper>
+            <Coverable>{children}</Coverable>
+          </ThemedPaper>
           <ToastHost />
         </Provider>
       </SafeAreaProvider>

@@ -1,16 +1,13 @@
 // A centred column that scrolls, for a form or a detail.
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../constants/theme';
+import { FieldScroll } from './FieldScroll';
 
 export const columnStyle = { alignSelf: 'center', width: '100%', maxWidth: sizes.content };
 
-export function Column(scrollProps) {
+export function Column({ contentStyle, children }) {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.column}
-      {...scrollProps}
-    />
+    <FieldScroll contentContainerStyle={[styles.column, contentStyle]}>{children}</FieldScroll>
   );
 }
 

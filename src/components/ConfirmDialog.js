@@ -1,8 +1,9 @@
 // Asks a question that needs an answer before anything else happens.
-import { ScrollView, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { radii, sizes, spacing, text } from '../constants/theme';
-import { Overlay } from './Overlay';
+import { FieldScroll } from './FieldScroll';
+import { onTapOutside, Overlay } from './Overlay';
 import { PillButton } from './PillButton';
 
 /** `children` go below the message, for a field or further choices. */
@@ -21,12 +22,12 @@ export function ConfirmDialog({
   if (!visible) return null;
   return (
     <Overlay role="alertdialog" label={title} onClose={onCancel}>
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+      <Dialog visible onDismiss={onTapOutside(onCancel)} style={styles.dialog}>
         <Dialog.Title style={text.heading}>{title}</Dialog.Title>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <FieldScroll contentContainerStyle={styles.content}>
           {message ? <Text style={text.body}>{message}</Text> : null}
           {children}
-        </ScrollView>
+        </FieldScroll>
         <View style={styles.actions}>
           <PillButton variant="text" label={cancelLabel} onPress={onCancel} />
           <PillButton
@@ -47,6 +48,8 @@ const styles = StyleSheet.create({
     width: '88%',
     maxWidth: sizes.dialog,
     maxHeight: '90%',
+    // Paper's own margin on Android takes room that the keyboard leaves none of.
+    marginVertical: 0,
     borderRadius: radii.lg,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },

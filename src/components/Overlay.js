@@ -1,9 +1,15 @@
 // Lifts a sheet or a dialog above the app for as long as its screen is the one in front.
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { useCallback, useContext, useRef, useSyncExternalStore } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useKeyboardLift } from '../hooks/useKeyboardLift';
 import { useModalKeys } from '../hooks/useModalKeys';
+import { Coverable, useCover } from './Coverable';
+
+/** A tap beside a sheet or a dialog puts the keyboard away first, so that nothing typed is lost. */
+export const onTapOutside = (onClose) => () =>
+  Keyboard.isVisible() ? Keyboard.dismiss() : onClose();
 
 function useIsInFront(navigation) {
   const subscribe = useCallback(
@@ -19,19 +25,20 @@ function useIsInFront(navigation) {
 function ModalLayer({ role, label, onClose, children }) {
   const layerRef = useRef(null);
   useModalKeys(layerRef, onClose);
+  const cover = useCover();
+  const lift = useKeyboardLift();
   return (
-    <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-      <View
-        ref={layerRef}
-        role={role}
-        aria-modal
-        aria-label={label}
-        onAccessibilityEscape={onClose}
-        style={styles.layer}
-      >
-        {children}
-      </View>
-    </KeyboardAvoidingView>
+    <Coverable
+      ref={layerRef}
+      cover={cover}
+      role={role}
+      aria-modal
+      aria-label={label}
+      onAccessibilityEscape={onClose}
+      style={[styles.layer, { marginBottom: lift }]}
+    >
+      {children}
+    </Coverable>
   );
 }
 
@@ -52,4 +59,4 @@ export function Overlay(layerProps) {
   );
 }
 
-const styles = StyleSheet.create({ layer: { flex: 1, overflow: 'hidden', outlineWidth: 0 } });
+const styles = StyleSheet.create({ layer: { overflow: 'hidden', outlineWidth: 0 } });

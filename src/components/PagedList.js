@@ -1,6 +1,6 @@
 // A server list that loads as it scrolls, with pull to refresh and its empty and failed states.
 import { useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, Platform, StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { sizes, spacing } from '../constants/theme';
@@ -8,6 +8,9 @@ import { selectIsOnline } from '../store/account/selectors';
 import { columnStyle } from './Column';
 import { Pending } from './Pending';
 import { PillButton } from './PillButton';
+
+// An iPhone's keyboard has no key that closes it. A browser would close its own at any scroll.
+const KEYBOARD_DISMISS_MODE = Platform.select({ ios: 'on-drag', default: 'none' });
 
 const keyOf = (item) => item.id;
 
@@ -36,6 +39,7 @@ export function PagedList({ list, header, empty, contentStyle, onRefresh, ...lis
       keyExtractor={keyOf}
       refreshing={isPulled}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       contentContainerStyle={[styles.column, contentStyle]}
       ListHeaderComponent={header}
       ListEmptyComponent={list.items ? empty : <Pending remote={list} />}

@@ -1,9 +1,11 @@
 // The frame of a screen: the page colour, clear of notches, the home bar and the keyboard.
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colours, sizes, spacing } from '../constants/theme';
+import { colours, sizes } from '../constants/theme';
+import { useKeyboardLift } from '../hooks/useKeyboardLift';
+import { Column } from './Column';
 
 /**
  * `scroll` makes it a padded, centred column that scrolls, for forms and details.
@@ -12,42 +14,25 @@ import { colours, sizes, spacing } from '../constants/theme';
 export function Screen({ scroll = false, headerless = false, style, contentStyle, children }) {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const lift = useKeyboardLift();
   const margins = {
-    marginTop: headerless ? insets.top : 0,
-    marginBottom: isAboveTabBar ? 0 : insets.bottom,
-    marginLeft: insets.left,
-    marginRight: insets.right,
+    paddingTop: headerless ? insets.top : 0,
+    paddingBottom: isAboveTabBar ? Math.max(0, lift - sizes.tabBar) : insets.bottom + lift,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
   };
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={headerless ? 0 : insets.top + sizes.header}
-      style={[styles.page, style]}
-    >
+    <View testID="screen" style={[styles.page, margins, style]}>
       {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={margins}
-          contentContainerStyle={[styles.column, contentStyle]}
-        >
-          {children}
-        </ScrollView>
+        <Column contentStyle={contentStyle}>{children}</Column>
       ) : (
-        <View style={[styles.fill, margins, contentStyle]}>{children}</View>
+        <View style={[styles.fill, contentStyle]}>{children}</View>
       )}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colours.page },
   fill: { flex: 1 },
-  column: {
-    flexGrow: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.content,
-    gap: spacing.lg,
-    padding: spacing.lg,
-  },
 });

@@ -1,10 +1,11 @@
 // A panel over the screen: it rises from the bottom of an upright phone, else enters from the side.
-import { Animated, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { Animated, Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours, motion, radii, shadows, sizes, spacing, text } from '../constants/theme';
 import { useEntrance } from '../hooks/useEntrance';
 import { useIsWide } from '../hooks/useIsWide';
-import { Overlay } from './Overlay';
+import { FieldScroll } from './FieldScroll';
+import { onTapOutside, Overlay } from './Overlay';
 import { RoundButton } from './RoundButton';
 
 function Panel({
@@ -34,7 +35,7 @@ function Panel({
         aria-hidden
         tabIndex={-1}
         testID="sheet-backdrop"
-        onPress={onClose}
+        onPress={onTapOutside(onClose)}
         style={StyleSheet.absoluteFill}
       />
       <Animated.View style={[styles.panel, placement, { paddingBottom: insets.bottom, transform }]}>
@@ -46,9 +47,7 @@ function Panel({
           {headerRight}
         </View>
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.padded}>
-            {children}
-          </ScrollView>
+          <FieldScroll contentContainerStyle={styles.padded}>{children}</FieldScroll>
         ) : (
           <View style={styles.bare}>{children}</View>
         )}

@@ -1,13 +1,15 @@
 // The shared components' behaviour on a phone.
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler, Text } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Keyboard, Platform, Text } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { renderApp, renderPart } from '../../tests/support/renderApp';
 import { showToast } from '../store/toast';
 import { ConfirmDialog } from './ConfirmDialog';
 import { CrashScreen } from './CrashScreen';
 import { LabelledSlider } from './LabelledSlider';
 import { PillButton } from './PillButton';
+import { Screen } from './Screen';
 import { Sheet } from './Sheet';
 
 afterEach(() => jest.restoreAllMocks());
@@ -49,7 +51,74 @@ test('the back button closes a dialog first and then the sheet beneath it', asyn
   expect(screen.getByText('Layers')).toBeTruthy();
 
   await pressBack();
-  expect(screen.queryByText('Layers')).toBeNull();
+  expect(screen.queryByText('Layers', { includeHiddenElements: true })).toBeNull();
+});
+
+test('a screen reader reaches only the topmost of screen, sheet and dialog', async () => {
+  const pressBack = watchBackButton();
+  const reachable = () =>
+    ['Canvas', 'Layers', 'Sure?'].filter((words) => screen.queryByText(words));
+  await renderPart(
+    <>
+      <Text>Canvas</Text>
+      <SheetWithQuestion />
+    </>,
+  );
+  const deleteButton = await screen.findByRole('button', { name: 'Delete' });
+  expect(reachable()).toEqual(['Layers']);
+  fireEvent.press(deleteButton);
+  await screen.findByText('Sure?');
+  expect(reachable()).toEqual(['Sure?']);
+  await pressBack();
+  expect(reachable()).toEqual(['Layers']);
+  await pressBack();
+  expect(reachable()).toEqual(['Canvas']);
+});
+
+describe('with the keyboard up', () => {
+  const HOME_BAR = 34;
+  const KEYBOARD_TOP = 336;
+
+  // Android leaves the navigation bar out of the keyboard's height, and sends no early notice.
+  function moveKeyboard(way) {
+    const isIos = Platform.OS === 'ios';
+    const endCoordinates = { height: KEYBOARD_TOP - (isIos ? 0 : HOME_BAR) };
+    for (const stage of isIos ? ['Will', 'Did'] : ['Did']) {
+      act(() => DeviceEventEmitter.emit(`keyboard${stage}${way}`, { endCoordinates }));
+    }
+  }
+
+  const renderAboveHomeBar = (element) =>
+    renderPart(
+      <SafeAreaInsetsContext value={{ top: 47, right: 0, bottom: HOME_BAR, left: 0 }}>
+        {element}
+      </SafeAreaInsetsContext>,
+    );
+
+  afterEach(() => moveKeyboard('Hide'));
+
+  test('a screen ends at its top edge, even one that opened later', async () => {
+    moveKeyboard('Show');
+    await renderAboveHomeBar(<Screen />);
+    expect(screen.getByTestId('screen')).toHaveStyle({ paddingBottom: KEYBOARD_TOP });
+    moveKeyboard('Hide');
+    expect(screen.getByTestId('screen')).toHaveStyle({ paddingBottom: HOME_BAR });
+    moveKeyboard('Show');
+    expect(screen.getByTestId('screen')).toHaveStyle({ paddingBottom: KEYBOARD_TOP });
+  });
+
+  test('a tap beside a sheet closes the keyboard, and only the next one the sheet', async () => {
+    const dismiss = jest.spyOn(Keyboard, 'dismiss');
+    await renderPart(<SheetWithQuestion />);
+    const backdrop = await screen.findByTestId('sheet-backdrop', { includeHiddenElements: true });
+    moveKeyboard('Show');
+    fireEvent.press(backdrop);
+    expect(dismiss).toHaveBeenCalledTimes(1);
+    expect(screen.getByText('Layers')).toBeTruthy();
+    moveKeyboard('Hide');
+    fireEvent.press(backdrop);
+    expect(screen.queryByText('Layers')).toBeNull();
+  });
 });
 
 test('a slider shows the value under the finger and commits it once', async () => {

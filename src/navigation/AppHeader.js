@@ -14,7 +14,12 @@ export function AppHeader({ navigation, route, options, back }) {
     <View style={[styles.bar, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <View style={styles.row}>
         {leading}
-        <Text role="heading" numberOfLines={1} style={[styles.title, !leading && styles.alone]}>
+        <Text
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={2}
+          style={[styles.title, !leading && styles.alone]}
+        >
           {options.title ?? route.name}
         </Text>
         {options.headerRight?.()}

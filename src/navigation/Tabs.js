@@ -1,6 +1,6 @@
 // The five tabs. A guest starts on Drafts and an artist on Feed.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { Icon } from '../components/Icon';
@@ -32,7 +32,7 @@ export function Tabs() {
     tabBarAccessibilityLabel: route.name,
     tabBarActiveTintColor: colours.accentText,
     tabBarInactiveTintColor: colours.muted,
-    tabBarHideOnKeyboard: Platform.OS === 'android',
+    tabBarAllowFontScaling: false,
     tabBarLabelStyle: styles.label,
     tabBarStyle: [styles.bar, { height: sizes.tabBar + bottom }],
     tabBarIcon: ({ focused }) => (
