@@ -1,4 +1,5 @@
 // Puts the middleware and routes in order. Everything after `requireUser` needs a token.
+const zlib = require('node:zlib');
 const compression = require('compression');
 const cors = require('cors');
 const express = require('express');
@@ -34,6 +35,14 @@ const JSON_ROUTES = [
   reportRoutes,
 ];
 
+// Answers are short and mostly random ids, so more effort or memory would save few bytes.
+const LIGHT_COMPRESSION = {
+  level: 1,
+  memLevel: 5,
+  windowBits: 12,
+  brotli: { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 1 } },
+};
+
 function createApp(context) {
   const { webDir, trustedProxies, intercept } = context.settings;
   const app = express();
@@ -42,7 +51,7 @@ function createApp(context) {
 
   app.use(logRequests(context), securityHeaders());
   // No cookie is ever set, so a page on another origin has no access beyond the token that it holds.
-  app.use(cors({ exposedHeaders: ['Retry-After'], maxAge: 7200 }), compression());
+  app.use(cors({ exposedHeaders: ['Retry-After'], maxAge: 7200 }), compression(LIGHT_COMPRESSION));
   if (webDir) app.use(serveWebApp(webDir));
   app.use((req, res, next) => {
     res.set('Cache-Control', 'no-store');

@@ -111,12 +111,6 @@ async function insertAll(db, table, rows) {
   }
 }
 
-/** For the busiest queries, where building the SQL would cost more than running it. */
-async function selectRows(db, sql, bindings) {
-  const answer = await db.raw(sql, bindings);
-  return isMysql(db) ? answer[0] : answer;
-}
-
 async function countRows(query) {
   const { total } = await query.count({ total: '*' }).first();
   return total;
@@ -129,6 +123,5 @@ module.exports = {
   isMissingParent,
   isMysql,
   openDatabase,
-  selectRows,
   transact,
 };

@@ -1,5 +1,5 @@
 // Device keys, and the tokens that each of them is given.
-const { selectRows } = require('../../database');
+const { runSql } = require('../../database/plainSql');
 const { digestOf, newSecret } = require('./secrets');
 
 const TOKEN_LIFE_MS = 24 * 60 * 60_000;
@@ -20,7 +20,7 @@ const USER_OF_TOKEN_SQL = `SELECT users.id, isModerator, deviceId FROM sessions
   WHERE sessions.id = ? AND expiresAt > ?`;
 
 async function userOfToken({ db, now }, token) {
-  const [user] = await selectRows(db, USER_OF_TOKEN_SQL, [digestOf(token), now()]);
+  const [user] = await runSql(db, USER_OF_TOKEN_SQL, [digestOf(token), now()]);
   return user;
 }
 

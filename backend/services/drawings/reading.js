@@ -1,6 +1,7 @@
 // Drawings as one user sees them: by id, by artist, by tag and by challenge.
-const { selectRows } = require('../../database');
-const { listOf, onePage } = require('../../database/paging');
+const { PAGE_SIZE } = require('../../../rules/sharing');
+const { listOf, onePage, rowsBefore } = require('../../database/paging');
+const { runSql } = require('../../database/plainSql');
 const { forbidden, notFound } = require('../../errors');
 const { ARTIST_COLUMNS, artistOf, found, isoTime } = require('../records');
 const { OPEN_SQL, VISIBLE_SQL, reachableSql, visibleDrawings } = require('../visibility');
@@ -14,12 +15,16 @@ const DRAWINGS_SQL = `SELECT drawings.id, ownerId, draftId, drawings.title, tags
   FROM drawings JOIN users ON users.id = ownerId
   LEFT JOIN challenges AS entered ON entered.id = challengeId`;
 
-/** The Drawings that pass `ruleSql` and have one of `values` in `column`, newest first. */
-async function drawingsWith({ db, now }, user, ruleSql, column, values) {
-  if (values.length === 0) return [];
-  const sql = `${DRAWINGS_SQL} WHERE ${ruleSql}
-    AND drawings.${column} IN (${values.map((value, index) => `:${index}`)}) ORDER BY drawings.seq DESC`;
-  const rows = await selectRows(db, sql, { ...values, viewerId: user.id, now: now() });
+// Every list uses this one statement, so a short page leaves some of its slots null.
+const SLOTS = Array.from({ length: PAGE_SIZE }, (_, index) => `at${index}`);
+const PAGE_SQL = `${DRAWINGS_SQL} WHERE ${VISIBLE_SQL}
+  AND drawings.seq IN (${SLOTS.map((slot) => `:${slot}`)}) ORDER BY drawings.seq DESC`;
+
+const TAGGED_SQL = `SELECT drawingSeq AS position FROM search_tags WHERE tag = ? AND drawingSeq < ?
+  ORDER BY drawingSeq DESC LIMIT ${PAGE_SIZE + 1} OFFSET ?`;
+
+async function selectDrawings({ db, now }, user, sql, bindings) {
+  const rows = await runSql(db, sql, { ...bindings, viewerId: user.id, now: now() });
   return rows.map(drawingFor(user));
 }
 
@@ -49,7 +54,8 @@ const drawingFor = (user) => (row) => ({
 });
 
 async function readDrawing(context, user, { id }) {
-  const [drawing] = await drawingsWith(context, user, reachableSql(user), 'id', [id]);
+  const sql = `${DRAWINGS_SQL} WHERE ${reachableSql(user)} AND drawings.id = :id`;
+  const [drawing] = await selectDrawings(context, user, sql, { id });
   if (!drawing) throw notFound('drawing');
   return drawing;
 }
@@ -57,7 +63,8 @@ async function readDrawing(context, user, { id }) {
 /** Makes a list of Drawings from their sequence numbers, which an index alone can find. */
 async function listAt(context, user, positions) {
   const { items: wanted, nextCursor } = listOf(positions, ({ position }) => position);
-  return { items: await drawingsWith(context, user, VISIBLE_SQL, 'seq', wanted), nextCursor };
+  const slots = Object.fromEntries(SLOTS.map((slot, index) => [slot, wanted[index] ?? null]));
+  return { items: await selectDrawings(context, user, PAGE_SQL, slots), nextCursor };
 }
 
 /** Lists the visible drawings that have these column values, newest first. */
@@ -72,8 +79,8 @@ async function drawingsOfUser(context, user, { id, visibility, ...paging }) {
 }
 
 async function searchByTag(context, user, { tag, ...paging }) {
-  const tagged = context.db('search_tags').where({ tag });
-  return listAt(context, user, await onePage(tagged, 'drawingSeq', 'desc', paging));
+  const bindings = [tag, paging.cursor ?? Number.MAX_SAFE_INTEGER, rowsBefore(paging)];
+  return listAt(context, user, await runSql(context.db, TAGGED_SQL, bindings));
 }
 
 /** The row of the user's own drawing, locked if this is a transaction. */
