@@ -37,7 +37,6 @@ function checkDisplayName(input) {
 const checkBio = textRule('Bio', BIO_LENGTH);
 
 module.exports = {
-  BIO_LENGTH,
   DISPLAY_NAME_LENGTH,
   PASSWORD_LENGTH,
   checkBio,

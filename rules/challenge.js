@@ -48,9 +48,6 @@ function checkChallengeMaterial(challenge) {
 }
 
 module.exports = {
-  CHALLENGE_TITLE_LENGTH,
-  CHALLENGE_TYPES,
-  PROMPT_LENGTH,
   REFERENCE_OPACITY,
   TYPES_WITH_IMAGE,
   checkChallengeMaterial,

@@ -54,10 +54,7 @@ function layersToFreeze(layers) {
 }
 
 module.exports = {
-  DRAWING_TITLE_LENGTH,
   MAX_TAGS,
-  TAG_LENGTH,
-  VISIBILITIES,
   checkDrawingTitle,
   checkTag,
   checkTags,

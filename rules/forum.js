@@ -6,9 +6,6 @@ const POST_LENGTH = { min: 1, max: 5000, multiline: true };
 const REASON_LENGTH = { min: 0, max: 300, multiline: true };
 
 module.exports = {
-  POST_LENGTH,
-  REASON_LENGTH,
-  THREAD_TITLE_LENGTH,
   checkPostBody: textRule('Message', POST_LENGTH),
   checkReportReason: textRule('Reason', REASON_LENGTH),
   checkReportTarget: choiceRule('Target type', ['drawing', 'thread', 'post']),
