@@ -6,7 +6,7 @@ const { newSecret } = require('./services/accounts/secrets');
 const { setPassword } = require('./services/accounts/signIn');
 const { backUp, restore } = require('./services/backup');
 
-const USAGE = `Usage: npm run admin -- COMMAND
+const USAGE = `Usage: npm run admin -- COMMAND, or social-drawing admin COMMAND
   make-moderator EMAIL     let an account review reports
   unmake-moderator EMAIL   take that away
   reset-password EMAIL     print a new password, and sign out every device

@@ -3,6 +3,7 @@ const os = require('node:os');
 const path = require('node:path');
 
 const GIGABYTE = 1024 ** 3;
+const LOG_LEVELS = ['trace', 'debug', 'info', 'warn', 'error', 'fatal', 'silent'];
 
 function readNumber(env, name, fallback, { max = Infinity, whole = true } = {}) {
   const text = env[name]?.trim();
@@ -15,6 +16,12 @@ function readNumber(env, name, fallback, { max = Infinity, whole = true } = {}) 
   return value;
 }
 
+function readLogLevel(env) {
+  const level = env.LOG_LEVEL?.trim().toLowerCase() || 'info';
+  if (LOG_LEVELS.includes(level)) return level;
+  throw new Error(`LOG_LEVEL must be one of ${LOG_LEVELS.join(', ')}, not "${env.LOG_LEVEL}"`);
+}
+
 function readSettings(given = {}, env = process.env) {
   const {
     port = readNumber(env, 'PORT', 3000, { max: 65535 }),
@@ -24,7 +31,7 @@ function readSettings(given = {}, env = process.env) {
     quotaBytes = Math.round(readNumber(env, 'QUOTA_GB', 10, { whole: false }) * GIGABYTE),
     trustedProxies = readNumber(env, 'TRUSTED_PROXIES', 0),
     callsPerMinute = readNumber(env, 'CALLS_PER_MINUTE', 6000),
-    logLevel = env.LOG_LEVEL || 'info',
+    logLevel = readLogLevel(env),
     scryptCost = 2 ** 15,
     now = Date.now,
   } = given;
