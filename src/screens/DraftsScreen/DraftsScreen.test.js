@@ -1,7 +1,7 @@
 // The Drafts screen on real storage, with a stand-in for the editor that it opens.
 import fs from 'node:fs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { wipeDisk } from '../../../tests/support/phone/disk';
 import { renderPart } from '../../../tests/support/renderApp';
 import { listDrafts } from '../../storage/drafts';
@@ -21,6 +21,9 @@ const renderDrafts = () =>
   );
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+// The list renders on a timer of its own, which may fall due during any wait.
+const storedDrafts = () => act(() => listDrafts(SCOPE));
 
 beforeEach(() => {
   wipeDisk();
@@ -68,12 +71,12 @@ test('a long press deletes a draft only after asking', async () => {
 
   await press(/^Delete draft/);
   await press('Cancel');
-  expect(await listDrafts(SCOPE)).toHaveLength(1);
+  expect(await storedDrafts()).toHaveLength(1);
 
   fireEvent(screen.getByRole('button', { name: /^Open draft/ }), 'longPress');
   await press('Delete');
   await screen.findByText('Start your first drawing');
-  expect(await listDrafts(SCOPE)).toEqual([]);
+  expect(await storedDrafts()).toEqual([]);
 });
 
 test('a damaged draft says so, and the others open', async () => {

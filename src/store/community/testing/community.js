@@ -36,7 +36,8 @@ export function setUpCommunity() {
   });
   afterAll(async () => {
     await community.server.close();
-    // The toolkit tells subscribers of its last actions a frame later.
+    // The toolkit notes its last subscriptions after half a second, and tells of that a frame later.
+    await new Promise((resolve) => setTimeout(resolve, 500));
     await new Promise(requestAnimationFrame);
   });
   return community;
