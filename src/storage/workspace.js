@@ -80,3 +80,13 @@ export async function openWorkspace(scope, draftId, engineOptions) {
     },
   };
 }
+
+// Opens a draft for one piece of work, beside whatever the Editor has open.
+export async function withWorkspace(scope, draftId, work) {
+  const workspace = await openWorkspace(scope, draftId);
+  try {
+    return await work(workspace);
+  } finally {
+    await workspace.close();
+  }
+}

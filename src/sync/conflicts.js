@@ -3,10 +3,11 @@ import { DRAFT_TITLE_LENGTH } from '../../rules/sharing';
 import { Refusal } from '../engine';
 import { fetchDraft } from '../services/drafts';
 import { copyDraft, deleteDraft } from '../storage/drafts';
+import { withWorkspace } from '../storage/workspace';
 import { newId } from '../utils/newId';
 import { downloadSave, pull } from './pull';
 import { noteRefusal, revisionConflict } from './reconcile';
-import { inWorkspace, stampOf } from './trackedDraft';
+import { stampOf } from './trackedDraft';
 
 const changedAgain = () => new Refusal('This draft has changed again. Take another look.');
 
@@ -17,14 +18,14 @@ function labelled({ title, challenge }, label) {
 }
 
 async function keepLocalCopy({ scope, id }) {
-  await inWorkspace(scope, await copyDraft(scope, id), ({ record, save }) => {
+  await withWorkspace(scope, await copyDraft(scope, id), ({ record, save }) => {
     const { artwork, challenge, selectedLayerId } = record;
     return save({ artwork, challenge, selectedLayerId, title: labelled(record, 'my copy') });
   });
 }
 
 function keepRemoteCopy({ scope }, remote) {
-  return inWorkspace(scope, newId(), async ({ engine, save }) => {
+  return withWorkspace(scope, newId(), async ({ engine, save }) => {
     const fields = await downloadSave({ scope, engine, remote });
     await save({ ...fields, title: labelled(fields, 'other version') });
   });

@@ -1,8 +1,9 @@
 // Downloads a revision, and lets it replace the local draft only once all of it has arrived.
 import { newLayer } from '../engine';
+import { withWorkspace } from '../storage/workspace';
 import { whenPenIsUp } from '../utils/penActivity';
 import { downloadLayers, tilesSignature } from './layerTransfer';
-import { contentOf, inWorkspace, isSameContent, stampOf } from './trackedDraft';
+import { contentOf, isSameContent, stampOf } from './trackedDraft';
 
 export const membersOf = ({ owner, collaborators }) => ({ owner, collaborators });
 
@@ -24,7 +25,7 @@ const adoptArrival = (draft, record) =>
 export async function settleArrival(draft) {
   const { arriving } = draft.note;
   if (!arriving) return;
-  await inWorkspace(draft.scope, draft.id, ({ record }) =>
+  await withWorkspace(draft.scope, draft.id, ({ record }) =>
     record && isSameContent(contentOf(record, arriving.bitmaps), arriving.content)
       ? adoptArrival(draft, record)
       : draft.update({ arriving: null }),
@@ -37,7 +38,7 @@ export async function settleArrival(draft) {
  */
 export function pull(draft, remote, { stamp, beforeReplacing }) {
   const { scope, id } = draft;
-  return inWorkspace(scope, id, async (workspace) => {
+  return withWorkspace(scope, id, async (workspace) => {
     const { engine, record } = workspace;
     if (stampOf(record) !== stamp) return false;
     const earlier = layersWithKeys(record, draft.note.bitmaps);

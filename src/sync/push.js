@@ -3,10 +3,11 @@ import { isTransient } from '../services/apiError';
 import { putDraft } from '../services/drafts';
 import { uploadMedia } from '../services/media';
 import { readThumbnail } from '../storage/drafts';
+import { withWorkspace } from '../storage/workspace';
 import { newId } from '../utils/newId';
 import { whenPenIsUp } from '../utils/penActivity';
 import { tilesSignature, uploadLayers } from './layerTransfer';
-import { contentOf, inWorkspace, isSameContent, stampOf } from './trackedDraft';
+import { contentOf, isSameContent, stampOf } from './trackedDraft';
 
 const entriesWhere = (object, test) => Object.fromEntries(Object.entries(object).filter(test));
 
@@ -50,7 +51,7 @@ async function uploadParts(draft, { engine, record }) {
 }
 
 async function pushOnce(draft) {
-  await inWorkspace(draft.scope, draft.id, async (workspace) => {
+  await withWorkspace(draft.scope, draft.id, async (workspace) => {
     const { record } = workspace;
     if (!record) return;
     // Choosing another layer, or undoing back to the synced picture, is no news to the server.

@@ -2,7 +2,6 @@
 import { readSummary } from '../storage/drafts';
 import { BLANK_NOTE, readNote, removeNote, writeNote } from '../storage/syncNotes';
 import { countHolders, exclusively, hold } from '../storage/tabLocks';
-import { openWorkspace } from '../storage/workspace';
 import { layerRecords } from './layerTransfer';
 
 /** Names one local save, given its record or its summary. */
@@ -16,15 +15,6 @@ export function contentOf({ artwork, title, challenge }, bitmaps) {
 }
 
 export const isSameContent = (a, b) => JSON.stringify(a) === JSON.stringify(b);
-
-export async function inWorkspace(scope, id, work) {
-  const workspace = await openWorkspace(scope, id);
-  try {
-    return await work(workspace);
-  } finally {
-    await workspace.close();
-  }
-}
 
 const editorName = (scope, id) => `editor/${scope}/${id}`;
 

@@ -21,11 +21,18 @@ export function useSignIn() {
 
   const startAt = (screen) => navigation.reset({ routes: [{ name: 'Tabs', params: { screen } }] });
 
+  const waitingInPublish = () =>
+    user
+      ? undefined
+      : navigation.getState().routes.find(({ name }) => name === 'Publish')?.params.draftId;
+
   const form = useForm({
     initial: { email: user?.email ?? '', password: '' },
     checks: CHECKS,
     send: (credentials) =>
-      dispatch(signIn(credentials)).catch(blameField('password', 'wrong_credentials')),
+      dispatch(signIn(credentials, { draftToPublish: waitingInPublish() })).catch(
+        blameField('password', 'wrong_credentials'),
+      ),
     onSent({ isSameUser }) {
       // An expired session may have interrupted a drawing or a form, which still waits below.
       const wasInterrupted = isSameUser && navigation.getState().routes.length > 2;

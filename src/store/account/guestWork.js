@@ -10,11 +10,13 @@ import { syncDrafts } from './syncing';
 const listGuestDrafts = async () =>
   (await listDrafts(GUEST_SCOPE)).filter(({ damaged }) => !damaged);
 
-export const offerGuestWork = () => async (dispatch) => {
+/** `draftToPublish` is the id of the guest's draft whose Publish screen asked for the sign-in. */
+export const offerGuestWork = (draftToPublish) => async (dispatch) => {
   const draftCount = (await listGuestDrafts()).length;
   const { brushes, palette } = await readLibrary(GUEST_SCOPE);
   const hasLibrary = brushes.length + palette.length > 0;
-  if (draftCount > 0 || hasLibrary) dispatch(guestWorkChanged({ draftCount, hasLibrary }));
+  if (draftCount > 0 || hasLibrary)
+    dispatch(guestWorkChanged({ draftCount, hasLibrary, draftToPublish }));
 };
 
 export const leaveGuestWork = () => guestWorkChanged(null);

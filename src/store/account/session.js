@@ -85,27 +85,29 @@ export const restoreSession = () => async (dispatch) => {
 };
 
 /** Resolves to `{ isSameUser }`, which is true when only an expired session was renewed. */
-export const signIn = (credentials) => async (dispatch, getState) => {
-  const { token, user, deviceKey } = await requestSignIn(credentials);
-  const previous = selectUser(getState());
-  const isSameUser = previous?.id === user.id;
-  if (!isSameUser) await dispatch(leaveEditor());
-  await writeDeviceKey(user.id, deviceKey);
-  await writeAccount(user);
-  if (previous && !isSameUser) await removeDeviceKey(previous.id);
+export const signIn =
+  (credentials, { draftToPublish } = {}) =>
+  async (dispatch, getState) => {
+    const { token, user, deviceKey } = await requestSignIn(credentials);
+    const previous = selectUser(getState());
+    const isSameUser = previous?.id === user.id;
+    if (!isSameUser) await dispatch(leaveEditor());
+    await writeDeviceKey(user.id, deviceKey);
+    await writeAccount(user);
+    if (previous && !isSameUser) await removeDeviceKey(previous.id);
 
-  // First, since the screens that `userChanged` wakes make calls at once.
-  dispatch(connect({ userId: user.id, deviceKey, token }));
-  dispatch(signInCauseChanged(null));
-  if (isSameUser) {
-    dispatch(userRefreshed(user));
-    dispatch(syncEverything());
-  } else {
-    await dispatch(enterScope(user));
-    await dispatch(offerGuestWork());
-  }
-  return { isSameUser };
-};
+    // First, since the screens that `userChanged` wakes make calls at once.
+    dispatch(connect({ userId: user.id, deviceKey, token }));
+    dispatch(signInCauseChanged(null));
+    if (isSameUser) {
+      dispatch(userRefreshed(user));
+      dispatch(syncEverything());
+    } else {
+      await dispatch(enterScope(user));
+      await dispatch(offerGuestWork(draftToPublish));
+    }
+    return { isSameUser };
+  };
 
 /** Signs out. The account's drafts and queue stay stored, out of sight, until it signs in again. */
 export const continueAsGuest = () => async (dispatch, getState) => {

@@ -1,9 +1,10 @@
 // What the artist does with a synced draft outside the editor: settle, share and delete.
 import { deleteCollaborator, putCollaborator } from '../../services/drafts';
 import { listFriends } from '../../services/friends';
+import { withWorkspace } from '../../storage/workspace';
 import { resolveConflict } from '../../sync/conflicts';
 import { deleteHere } from '../../sync/deletion';
-import { inWorkspace, stampOf } from '../../sync/trackedDraft';
+import { stampOf } from '../../sync/trackedDraft';
 import { refreshDraft, refreshDrafts, removeDraft } from '../drafts/list';
 import { showToast } from '../toast';
 import { selectDraftSync, selectScope } from './selectors';
@@ -37,7 +38,7 @@ export const discardDraft =
 
 /** Resolves to every layer, top first, with the `uri` of a small picture, and the save's `stamp`. */
 export const previewLayers = (id, side) => (dispatch, getState) =>
-  inWorkspace(selectScope(getState()), id, async ({ engine, record }) => {
+  withWorkspace(selectScope(getState()), id, async ({ engine, record }) => {
     const layers = [];
     for (const layer of record.artwork.layers) {
       const uri = await engine.previews.layerThumbnail(record.artwork, layer, side);

@@ -2,12 +2,12 @@
 import { MIN_CANVAS_SIDE } from '../../../rules/canvas';
 import { newLayer } from '../../engine';
 import { fetchBase } from '../../services/drawings';
+import { withWorkspace } from '../../storage/workspace';
 import { downloadLayers } from '../../sync/layerTransfer';
 import { readCachedMedia } from '../../sync/mediaCache';
 import { newId } from '../../utils/newId';
 import { toPreview } from '../../utils/pictures';
 import { selectScope } from '../account/selectors';
-import { withWorkspace } from './withWorkspace';
 
 const LAYER_PREVIEW_SIDE = 360;
 

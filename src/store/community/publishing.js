@@ -4,12 +4,12 @@ import { exportedLayers } from '../../engine';
 import { ApiError, isTransient } from '../../services/apiError';
 import { patchDrawing, postDrawing } from '../../services/drawings';
 import { uploadMedia } from '../../services/media';
+import { withWorkspace } from '../../storage/workspace';
 import { uploadLayers } from '../../sync/layerTransfer';
 import { newId } from '../../utils/newId';
 import { toPreview } from '../../utils/pictures';
 import { selectScope } from '../account/selectors';
 import { addCopy } from './copies';
-import { withWorkspace } from './withWorkspace';
 
 const PREVIEW_SIDE = 1024;
 

@@ -2,13 +2,13 @@
 import fc from 'fast-check';
 import { newArtist } from '../../../tests/support/community';
 import { readPixels } from '../../../tests/support/pixels';
+import { withWorkspace } from '../../storage/workspace';
 import { unpackBitmap } from '../../sync/layerBitmap';
 import { enterChallenge } from './entering';
 import { previewBaseLayers } from './finishBase';
 import { newPublication, previewDraft, publishDraft } from './publishing';
 import { setUpCommunity } from './testing/community';
 import { CANVAS_SIDE, storePaintedDraft } from './testing/paintedDraft';
-import { withWorkspace } from './withWorkspace';
 
 const community = setUpCommunity();
 

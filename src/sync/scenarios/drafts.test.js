@@ -169,7 +169,7 @@ describe('a download', () => {
   test('keeps the tiles of a changed layer that did not change', async () => {
     const { a, b, id } = await twoDevices();
     const tilesOnB = () =>
-      b.app.inWorkspace(
+      b.app.withWorkspace(
         b.app.selectScope(b.state),
         id,
         ({ record }) => record.artwork.layers[0].tiles,

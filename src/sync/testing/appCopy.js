@@ -48,6 +48,7 @@ export function loadAppCopy({ folder, serverUrl, beforeDiskChange, network }) {
       require('../../store/account/sharing'),
       require('../../store/account/syncing'),
       require('../../storage/drafts'),
+      require('../../storage/workspace'),
       require('../../utils/penActivity'),
       require('../trackedDraft'),
     );

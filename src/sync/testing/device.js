@@ -132,7 +132,7 @@ export async function createDevice(folder, getServerUrl) {
 
     /** A stored draft with a hash of each tile's pixels in place of its id. */
     read: (id) =>
-      run.app.inWorkspace(scope(), id, async ({ engine, record: { artwork, title } }) => {
+      run.app.withWorkspace(scope(), id, async ({ engine, record: { artwork, title } }) => {
         const layers = [];
         for (const layer of artwork.layers) {
           const tiles = {};
@@ -148,7 +148,7 @@ export async function createDevice(folder, getServerUrl) {
 
     /** The numbers of the strokes that a stored draft shows. */
     strokesOf: (id) =>
-      run.app.inWorkspace(scope(), id, async ({ engine, record: { artwork } }) => {
+      run.app.withWorkspace(scope(), id, async ({ engine, record: { artwork } }) => {
         const found = [];
         for (let number = 0; number < 144; number++) {
           const { x, y } = placeOf(number);

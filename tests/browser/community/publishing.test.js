@@ -1,4 +1,5 @@
 // Publishing from the Editor, on a good line and on a bad one.
+const { signIn } = require('../../support/accounts');
 const { canvasOf, expectColours, openNewDrawing, zoomPercent } = require('../../support/editor');
 const { eventually } = require('../../support/eventually');
 const { screenPixels } = require('../../support/pixels');
@@ -75,6 +76,19 @@ test('a guest who turns back from Sign-in can still undo', async () => {
     await tap(page, step);
   }
   await expectColours(page, [[0, 0]], ['#ffffff']);
+});
+
+test('a guest who signs in to publish is taken on to Publish with their drawing', async () => {
+  const artist = await join();
+  const page = await openNewDrawing();
+  await paintBlueLine(page);
+  for (const step of ['Menu', 'Publish', 'Sign in']) await tap(page, step);
+  await signIn(page, artist.email);
+  await answer(page, 'Move');
+  await field(page, 'Title').fill('First try');
+  await tap(page, 'Publish');
+  await page.getByRole('heading', { name: 'First try' }).waitFor();
+  expect(await drawingsOf(artist)).toMatchObject([{ title: 'First try' }]);
 });
 
 test('three failures are retried without a word', async () => {

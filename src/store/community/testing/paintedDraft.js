@@ -1,7 +1,7 @@
 // Stores a draft whose layers are flat patches of colour, so that each can be traced by its pixels.
 import { newLayer, TILE_SIZE } from '../../../engine';
+import { withWorkspace } from '../../../storage/workspace';
 import { newId } from '../../../utils/newId';
-import { withWorkspace } from '../withWorkspace';
 
 /** Not a multiple of the tile size, so the last column of tiles reaches past the edge. */
 export const CANVAS_SIDE = 600;
