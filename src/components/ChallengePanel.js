@@ -7,7 +7,8 @@ import { Icon } from './Icon';
 import { Picture } from './Picture';
 import { Tappable } from './Tappable';
 
-const WIDTH = 220;
+const WIDEST = 220;
+const MOST_OF_WINDOW_WIDTH = 0.5;
 const MOST_OF_WINDOW_HEIGHT = 0.35;
 
 /** It takes only the room that it needs: the Editor chooses the corner. */
@@ -15,11 +16,13 @@ export function ChallengePanel({ challenge: { type, title, prompt, imageKey } })
   // Any other type's picture is on the canvas already.
   const isInspiration = type === 'inspiration';
   const [isOpen, setOpen] = useState(isInspiration);
-  const maxHeight = useWindowDimensions().height * MOST_OF_WINDOW_HEIGHT;
+  const room = useWindowDimensions();
+  const width = Math.min(WIDEST, room.width * MOST_OF_WINDOW_WIDTH);
+  const maxHeight = room.height * MOST_OF_WINDOW_HEIGHT;
   const pictureKey = isInspiration ? imageKey : null;
   if (!prompt && !pictureKey) return null;
   return (
-    <View style={[styles.panel, isOpen && styles.open]}>
+    <View style={[styles.panel, isOpen && { width }]}>
       <Tappable
         label={`Challenge: ${title}`}
         aria-expanded={isOpen}
@@ -53,7 +56,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     backgroundColor: colours.card,
   },
-  open: { width: WIDTH },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,13 +1,16 @@
 // Fills a list that has nothing to show, and says what to do next.
 import { StyleSheet, Text, View } from 'react-native';
 import { colours, sizes, spacing, text } from '../constants/theme';
+import { useIsSideways } from '../hooks/useIsSideways';
 import { Icon } from './Icon';
 import { PillButton } from './PillButton';
 
 export function EmptyState({ icon, title, hint, actionLabel, onAction, children }) {
+  // On its side, a phone has room for the icon or for the button.
+  const showsIcon = !useIsSideways();
   return (
     <View style={styles.frame}>
-      <Icon name={icon} size={sizes.emptyIcon} colour={colours.disabled} />
+      {showsIcon && <Icon name={icon} size={sizes.emptyIcon} colour={colours.disabled} />}
       <Text role="heading" aria-level={2} style={styles.title}>
         {title}
       </Text>

@@ -58,6 +58,8 @@ export const sizes = {
   content: 640,
   /** A window at least this wide is laid out as a tablet. */
   tablet: 700,
+  /** A window lower than this is a phone on its side. */
+  shortWindow: 500,
 };
 
 /** Durations in milliseconds. */

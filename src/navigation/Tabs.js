@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { Icon } from '../components/Icon';
-import { colours, sizes, text } from '../constants/theme';
+import { colours, sizes, spacing, text } from '../constants/theme';
 import { selectUser } from '../store/account/selectors';
 import { renderHeader } from './AppHeader';
 import { renderHeaderAvatar } from './communityRoutes';
@@ -33,6 +33,7 @@ export function Tabs() {
     tabBarActiveTintColor: colours.accentText,
     tabBarInactiveTintColor: colours.muted,
     tabBarAllowFontScaling: false,
+    tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: styles.label,
     tabBarStyle: [styles.bar, { height: sizes.tabBar + bottom }],
     tabBarIcon: ({ focused }) => (
@@ -61,5 +62,6 @@ const { color: _labelColour, ...labelType } = text.tab;
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, borderTopColor: colours.barRule, elevation: 0 },
-  label: labelType,
+  // The margin gives back the tab's padding, without which "Challenges" is cut short on a small phone.
+  label: { ...labelType, marginHorizontal: -spacing.xs, maxWidth: '120%' },
 });

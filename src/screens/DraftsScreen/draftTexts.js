@@ -8,7 +8,7 @@ export function draftTitle({ damaged, title, challenge }) {
 export function changedWhen(updatedAt, now = new Date()) {
   const then = new Date(updatedAt);
   if (then.toDateString() === now.toDateString()) {
-    return `Today, ${then.toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' })}`;
+    return then.toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' });
   }
   const year = then.getFullYear() === now.getFullYear() ? undefined : 'numeric';
   return then.toLocaleDateString([], { day: 'numeric', month: 'short', year });

@@ -2,6 +2,7 @@
 import { useCallback } from 'react';
 import { FlatList, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
+import { CaptionedButton } from '../../components/CaptionedButton';
 import { ChoiceChip } from '../../components/ChoiceChip';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
@@ -71,8 +72,8 @@ function GridHeader({ drafts }) {
           ))}
         </View>
         {drafts.shelf === 'mine' && (
-          <View style={styles.chips}>
-            <ChoiceChip
+          <View style={styles.starters}>
+            <CaptionedButton
               icon="resize-outline"
               label="Custom size"
               onPress={() => drafts.setIsChoosingBlank(true)}

@@ -1,7 +1,7 @@
 // The layout of the Drafts screen.
 import { StyleSheet } from 'react-native';
 import { FAB_CLEARANCE } from '../../components/Fab';
-import { colours, radii, shadows, spacing } from '../../constants/theme';
+import { colours, radii, shadows, sizes, spacing } from '../../constants/theme';
 
 /** What keeps a small icon readable in the corner of any picture. */
 export const cornerDisc = {
@@ -16,9 +16,11 @@ export const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    minHeight: sizes.roundButton,
   },
   chips: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: spacing.sm },
+  starters: { flexDirection: 'row', columnGap: spacing.md },
   loading: { flexGrow: 1 },
 });

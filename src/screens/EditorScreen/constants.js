@@ -1,10 +1,5 @@
 // Measures and names that the Editor's parts share.
 
-export const TOOL_BUTTON = 50;
-
-/** A window lower than this, lying on its side, has its controls at the sides. */
-export const SHORT_WINDOW = 500;
-
 export const LOUPE = {
   size: 120,
   border: 6,

@@ -8,7 +8,7 @@ export const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colours.card },
   middle: { flex: 1, flexDirection: 'row' },
   hidden: { display: 'none' },
-  sideColumn: { width: 176, ...rule('Right') },
+  sideColumn: { width: 188, ...rule('Right') },
   sideControls: { flexGrow: 1, justifyContent: 'space-between' },
   sideButtons: { gap: spacing.sm, padding: spacing.sm },
   layersBeside: { width: 340 },

@@ -6,7 +6,7 @@ import { FormPart } from '../../components/FormPart';
 import { FormScreen } from '../../components/FormScreen';
 import { PillButton } from '../../components/PillButton';
 import { Row } from '../../components/Row';
-import { fieldError, useForm } from '../../hooks/useForm';
+import { blameField, useForm } from '../../hooks/useForm';
 import { usePhotoChoice } from '../../hooks/usePhotoChoice';
 import { useEditProfileMutation } from '../../store/community/people';
 import { withPreview } from '../../utils/pictures';
@@ -14,17 +14,13 @@ import { withPreview } from '../../utils/pictures';
 const AVATAR_SIDE = 72;
 const CHECKS = { displayName: checkDisplayName, bio: checkBio };
 
-function besideItsField(error) {
-  throw error.code === 'name_taken' ? fieldError('displayName', error.message) : error;
-}
-
 export function ProfileEditScreen({ navigation, route }) {
   const { displayName, bio, avatarKey } = route.params.profile;
   const [editProfile] = useEditProfileMutation();
   const form = useForm({
     initial: { displayName, bio: bio ?? '', photo: undefined },
     checks: CHECKS,
-    send: (values) => editProfile(values).unwrap().catch(besideItsField),
+    send: (values) => editProfile(values).unwrap().catch(blameField('displayName', 'name_taken')),
     onSent: () => navigation.goBack(),
   });
   const library = usePhotoChoice((bytes) => form.change({ photo: withPreview(bytes) }));

@@ -1,6 +1,7 @@
 // Finds public drawings by tag, and artists by display name.
 import { View } from 'react-native';
 import { ChoiceChip } from '../../components/ChoiceChip';
+import { Column } from '../../components/Column';
 import { CommunityScreen } from '../../components/CommunityScreen';
 import { EmptyState } from '../../components/EmptyState';
 import { Field } from '../../components/Field';
@@ -45,7 +46,9 @@ export function SearchScreen({ route }) {
       {term ? (
         <Results key={term} term={term} />
       ) : (
-        <EmptyState icon="search-outline" {...MODES[mode].invitation} />
+        <Column>
+          <EmptyState icon="search-outline" {...MODES[mode].invitation} />
+        </Column>
       )}
     </CommunityScreen>
   );

@@ -105,7 +105,7 @@ export function BlankSheet({ visible, onStart, onClose }) {
 
 const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  papers: { columnGap: spacing.xs, marginTop: spacing.xs },
+  papers: { columnGap: 0, justifyContent: 'space-between', maxWidth: 320, marginTop: spacing.xs },
   sides: { flexDirection: 'row', gap: spacing.md },
   side: { flex: 1 },
   swatch: {

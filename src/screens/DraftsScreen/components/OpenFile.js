@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { Dialog, ProgressBar } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
-import { ChoiceChip } from '../../../components/ChoiceChip';
+import { CaptionedButton } from '../../../components/CaptionedButton';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Overlay } from '../../../components/Overlay';
 import { radii, sizes, spacing, text } from '../../../constants/theme';
@@ -49,7 +49,12 @@ export function OpenFile({ onOpen }) {
 
   return (
     <>
-      <ChoiceChip label="Open OpenRaster file" onPress={choose} />
+      <CaptionedButton
+        icon="folder-open-outline"
+        label="Open OpenRaster file"
+        caption="Open"
+        onPress={choose}
+      />
       {progress !== null && <Opening progress={progress} />}
       <ConfirmDialog
         visible={Boolean(outcome.refused)}

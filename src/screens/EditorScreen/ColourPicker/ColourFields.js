@@ -1,9 +1,10 @@
 // The colour in numbers: three boxes for hue, saturation and value, and one for hex.
 import { useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { readHex } from '../../../../rules/colour';
 import { Field } from '../../../components/Field';
-import { spacing, text } from '../../../constants/theme';
+import { FieldNote } from '../../../components/FieldNote';
+import { spacing } from '../../../constants/theme';
 
 const PARTS = [
   { key: 'h', label: 'H', name: 'Hue', max: 360 },
@@ -82,11 +83,7 @@ export function ColourFields({ colour, hsv, onHsv, onHex }) {
           onLeave={report('A hex colour has 3 or 6 digits, such as F00 or #FF0000')}
         />
       </View>
-      {problem?.colour === colour && (
-        <Text role="alert" style={text.error}>
-          {problem.message}
-        </Text>
-      )}
+      {problem?.colour === colour && <FieldNote error={problem.message} />}
     </View>
   );
 }
@@ -95,6 +92,6 @@ const styles = StyleSheet.create({
   frame: { gap: spacing.xs },
   row: { flexDirection: 'row', gap: spacing.sm },
   number: { flex: 1 },
-  hex: { flex: 1.8 },
-  input: { minWidth: 0, paddingLeft: spacing.md, paddingRight: spacing.xs },
+  hex: { flex: 2 },
+  input: { minWidth: 0, paddingLeft: spacing.xs, paddingRight: spacing.xs, textAlign: 'center' },
 });

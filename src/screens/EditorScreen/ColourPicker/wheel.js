@@ -2,6 +2,7 @@
 // saturation from the centre out. Both live here so that what is seen is what is picked.
 import { hexOfHsv } from '../../../store/tools/hsv';
 import { getGraphics } from '../../../utils/graphics';
+import { toPreview } from '../../../utils/pictures';
 import { degreesTowards, distance, offsetTurned } from '../canvas/geometry';
 
 // The disc is two smooth gradients, so a small picture enlarges without loss.
@@ -35,9 +36,8 @@ function paintWheel() {
     paint.setShader(shader);
     surface.getCanvas().drawPaint(paint);
   }
-  const image = surface.makeImageSnapshot();
-  const uri = `data:image/png;base64,${image.encodeToBase64()}`;
-  for (const used of [image, paint, ...shaders, surface]) used.dispose();
+  const { uri } = toPreview(surface.makeImageSnapshot());
+  for (const used of [paint, ...shaders, surface]) used.dispose();
   return { uri };
 }
 

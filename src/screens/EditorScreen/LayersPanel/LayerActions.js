@@ -2,6 +2,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { CaptionedButton } from '../../../components/CaptionedButton';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { LabelledSlider } from '../../../components/LabelledSlider';
 import { colours, spacing } from '../../../constants/theme';
@@ -12,7 +13,6 @@ import {
   previewLayer,
   setLayer,
 } from '../../../store/editor';
-import { CaptionedButton } from '../components/CaptionedButton';
 import { blendModeLabel } from './wording';
 
 export function LayerActions({ layer, page, onPage }) {
@@ -103,5 +103,5 @@ export function LayerActions({ layer, page, onPage }) {
 const styles = StyleSheet.create({
   frame: { paddingBottom: spacing.xs, borderTopWidth: 1, borderTopColor: colours.barRule },
   opacity: { marginHorizontal: spacing.lg },
-  row: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
 });

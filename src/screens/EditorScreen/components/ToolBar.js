@@ -1,14 +1,17 @@
 // The five tools, the colour button and the layers button, in a row or a column.
-import { ScrollView, StyleSheet, Text, View } from 'react-native';
+import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { RoundButton } from '../../../components/RoundButton';
-import { colours, radii, spacing, text } from '../../../constants/theme';
-import { PAINT_TOOLS, TOOL_BUTTON } from '../constants';
+import { colours, radii, sizes, spacing, text } from '../../../constants/theme';
+import { PAINT_TOOLS } from '../constants';
 
-function ColourButton({ onPress }) {
+const BUTTON_COUNT = PAINT_TOOLS.length + 4;
+
+function ColourButton({ size, onPress }) {
   const colour = useSelector((state) => state.tools.colour);
   return (
-    <RoundButton label="Colour" accessibilityHint={colour} size={TOOL_BUTTON} onPress={onPress}>
+    <RoundButton label="Colour" accessibilityHint={colour} size={size} onPress={onPress}>
       <View style={styles.swatchRing}>
         <View style={[styles.swatch, { backgroundColor: colour }]} />
       </View>
@@ -16,7 +19,7 @@ function ColourButton({ onPress }) {
   );
 }
 
-function LayersButton({ isOpen, onPress }) {
+function LayersButton({ size, isOpen, onPress }) {
   const index = useSelector(({ editor }) =>
     editor.artwork?.layers.findIndex(({ id }) => id === editor.selectedLayerId),
   );
@@ -26,7 +29,7 @@ function LayersButton({ isOpen, onPress }) {
         icon="layers-outline"
         label="Layers"
         active={isOpen}
-        size={TOOL_BUTTON}
+        size={size}
         onPress={onPress}
       />
       {index >= 0 && (
@@ -39,11 +42,16 @@ function LayersButton({ isOpen, onPress }) {
 }
 
 export function ToolBar({ isUpright, activeTool, showsLayers, onTool, onColour, onLayers }) {
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  // On a small phone the buttons shrink, as far as a fingertip allows, before the bar scrolls.
+  const room = isUpright ? height - top - bottom : width;
+  const size = Math.min(sizes.roundButton, Math.floor(room / BUTTON_COUNT));
   const toolButton = ({ tool, label, icon }) => (
     <RoundButton
       key={tool}
       {...{ label, icon }}
-      size={TOOL_BUTTON}
+      size={size}
       active={tool === activeTool}
       onPress={() => onTool(tool)}
     />
@@ -60,8 +68,8 @@ export function ToolBar({ isUpright, activeTool, showsLayers, onTool, onColour, 
       {PAINT_TOOLS.map(toolButton)}
       {toolButton({ tool: 'eyeDropper', label: 'Eye dropper', icon: 'eyedrop-outline' })}
       {toolButton({ tool: 'transform', label: 'Transform', icon: 'move-outline' })}
-      <ColourButton onPress={onColour} />
-      <LayersButton isOpen={showsLayers} onPress={onLayers} />
+      <ColourButton size={size} onPress={onColour} />
+      <LayersButton size={size} isOpen={showsLayers} onPress={onLayers} />
     </ScrollView>
   );
 }

@@ -1,8 +1,9 @@
 // Lays the canvas and its controls out: a dock under the thumb, or side columns on a sideways phone.
 import { useCallback, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useIsSideways } from '../../../hooks/useIsSideways';
 import { useIsWide } from '../../../hooks/useIsWide';
-import { PAINT_TOOLS, SHORT_WINDOW } from '../constants';
+import { PAINT_TOOLS } from '../constants';
 import { LayersPanel } from '../LayersPanel';
 import { styles } from '../styles';
 import { TransformBar } from '../transform/TransformBar';
@@ -23,7 +24,7 @@ export function Workspace({ isOpen, tools, cameraRef, onBack }) {
   const { activeTool, showsLayers, commands, openSheet } = tools;
   const isWide = useIsWide();
   const { width, height } = useWindowDimensions();
-  const isSideways = width > height && height < SHORT_WINDOW;
+  const isSideways = useIsSideways();
   const isTransforming = activeTool === 'transform';
   const isPainting = PAINT_TOOLS.some(({ tool }) => tool === activeTool);
   const layersTakeRoom = showsLayers && (isSideways || !isWide);

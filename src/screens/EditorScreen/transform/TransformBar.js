@@ -1,9 +1,9 @@
 // Takes the sliders' place while the transform box is up.
 import { StyleSheet, Text, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { CaptionedButton } from '../../../components/CaptionedButton';
 import { spacing } from '../../../constants/theme';
 import { cancelTransform, confirmTransform, transformChanged } from '../../../store/editor';
-import { CaptionedButton } from '../components/CaptionedButton';
 import { styles as shared } from '../styles';
 import { mirrored, turnedOneStep } from './handles';
 

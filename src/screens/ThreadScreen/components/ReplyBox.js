@@ -7,12 +7,16 @@ import { Row } from '../../../components/Row';
 import { colours } from '../../../constants/theme';
 import { styles } from '../styles';
 
-const OPEN_ROWS = 4;
+const MOST_ROWS = 4;
+const CHARACTERS_PER_ROW = 18;
+
+const rowsFor = (typed) =>
+  Math.min(MOST_ROWS, typed.split('\n').length + Math.floor(typed.length / CHARACTERS_PER_ROW));
 
 export function ReplyBox({ form }) {
   const { error, ...input } = form.textField('body');
   // A phone's box grows with its text, and a browser's does not.
-  const rows = Platform.select({ web: input.value ? OPEN_ROWS : 1 });
+  const rows = Platform.select({ web: rowsFor(input.value) });
   return (
     <ActionBar failure={error ?? form.failure}>
       <Row style={styles.replyRow}>

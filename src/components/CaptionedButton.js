@@ -1,8 +1,8 @@
 // An icon over a short caption, for rows of actions whose icons alone would be a riddle.
 import { Pressable, StyleSheet, Text } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { selectionProps } from '../../../components/selectionProps';
-import { colours, radii, sizes, spacing, text } from '../../../constants/theme';
+import { Icon } from './Icon';
+import { selectionProps } from './selectionProps';
+import { colours, radii, sizes, text } from '../constants/theme';
 
 export function CaptionedButton({ icon, label, caption = label, active, primary, onPress }) {
   const restingColour = active ? colours.selectedText : colours.ink;
@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     gap: 2,
     minWidth: sizes.touch,
     minHeight: sizes.roundButton,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     borderRadius: radii.sm,
   },
   active: { backgroundColor: colours.selected },
