@@ -5,7 +5,7 @@ import { PRESETS, presetNamed } from '../brushes/presets';
 import { TILE_BYTES, TILE_SIZE, tileKey, tilePosition } from '../tiles/grid';
 import { createStroke } from '.';
 
-const CANVAS = { width: 330, height: 290 };
+const CANVAS = { width: 331, height: 290 };
 
 /** Stripes of clear, thin and opaque paint. */
 function stripedTile() {

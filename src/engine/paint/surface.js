@@ -59,6 +59,7 @@ export function createSurface({
       changedTop: TILE_SIZE,
       changedBottom: 0,
       ink: null,
+      inkPairs: null,
       colours: null,
       shown: null,
       blurred: null,

@@ -6,13 +6,15 @@ import { OUTLINE } from './runs';
 
 export const PROFILE_PEAK = 4095;
 const CORE_STEPS = 64;
+// Reaches two pixels past the smallest dab, whose outline is one pixel from its centre.
+const PROFILE_LENGTH = 9 * OUTLINE + 2;
 
 const remember = createRecent(128);
 
 function buildProfile(coreSteps, flow) {
   const fade = 1 - coreSteps / CORE_STEPS;
   const scale = PROFILE_PEAK / densityOf(flow / 100);
-  const profile = new Uint16Array(OUTLINE + 2);
+  const profile = new Uint16Array(PROFILE_LENGTH);
   for (let step = 0; step < OUTLINE; step++) {
     // The softer the tip, the longer its skirt, so that piled-up dabs still show no edge.
     const alpha = smoothstep((1 - Math.sqrt(step / OUTLINE)) / fade) ** (1 + 0.6 * fade);

@@ -14,7 +14,8 @@ const ROUND_NIB = { x: 1, y: 0, thickness: 1 };
 
 /** Returns the work done. */
 function paintDab(tile, left, top, right, bottom, { dab, nib, profile, peak }) {
-  const { ink, marked } = tile;
+  const { marked } = tile;
+  const inkPairs = (tile.inkPairs ??= new Int32Array(tile.ink.buffer));
   const { from: markedFrom, to: markedTo } = marked;
   const x = dab.x - tile.left - 0.5;
   const y = dab.y - tile.top - 0.5;
@@ -30,6 +31,7 @@ function paintDab(tile, left, top, right, bottom, { dab, nib, profile, peak }) {
   const one = SQUARE_ONE;
   const scale = xx * one;
   const curvature = (2 * scale + 0.5) | 0;
+  const twoCurvatures = 2 * curvature;
   const { sqrt } = Math;
   let area = 0;
 
@@ -38,24 +40,31 @@ function paintDab(tile, left, top, right, bottom, { dab, nib, profile, peak }) {
     if (least >= 1) continue;
     const middle = x + shear * (row - y);
     const half = sqrt((1 - least) * widest);
-    // Counting down from the right rounds up.
-    const first = middle - half <= left ? left : right - ((right - middle + half) | 0);
-    const end = middle + half >= right ? right : right - ((right - middle - half) | 0);
+    // Pixels go in pairs, from an even column. The profile is 0 for those outside the dab.
+    const first = (middle - half <= left ? left : (middle - half + 1) | 0) & ~1;
+    const end = ((middle + half >= right ? right : (middle + half + 1) | 0) + 1) & ~1;
     if (first >= end) continue;
     if (first < markedFrom[row]) markedFrom[row] = first;
-    if (end > markedTo[row]) markedTo[row] = end;
+    const markedEnd = end < right ? end : right;
+    if (markedEnd > markedTo[row]) markedTo[row] = markedEnd;
     area += end - first;
 
     // The squared distance is a parabola along a row, so two additions step it from pixel to pixel.
     const across = first - middle;
     let square = (scale * across * across + least * one + 0x8000) | 0;
     let slope = (scale * (2 * across + 1) + 1) | 0;
-    for (let index = (row << 8) + first, last = (row << 8) + end; index < last; index++) {
-      const sum = ink[index] + ((profile[square >> 16] * peak) >> 12);
-      // A sum that overflows 16 bits sets them all.
-      ink[index] = sum | ((0xffff - sum) >> 31);
-      square = (square + slope) | 0;
-      slope = (slope + curvature) | 0;
+    for (let at = (row << 7) + (first >> 1), last = (row << 7) + (end >> 1); at < last; at++) {
+      const pair = inkPairs[at];
+      const second = (square + slope) | 0;
+      if (pair !== -1) {
+        const low = (pair & 0xffff) + ((profile[square >> 16] * peak) >> 12);
+        const high = (pair >>> 16) + ((profile[second >> 16] * peak) >> 12);
+        // A sum that overflows 16 bits sets them all.
+        inkPairs[at] =
+          ((low | ((0xffff - low) >> 31)) & 0xffff) | ((high | ((0xffff - high) >> 31)) << 16);
+      }
+      square = (second + slope + curvature) | 0;
+      slope = (slope + twoCurvatures) | 0;
     }
   }
   if (area > 0) marked.reach(top, bottom);
