@@ -1,76 +1,52 @@
 // What the screen shows now: a recipe of Skia images for each tile, recorded tile by tile and row by row.
 import { sourcesOf } from '../layers/recipe';
-import { TILE_BYTES, TILE_SIZE, tileRect } from '../tiles/grid';
+import { TILE_SIZE, tileRect } from '../tiles/grid';
 import { inflate } from '../tiles/rects';
+import { createImageShelf } from './imageShelf';
 import { recordPicture } from './sampling';
-import { TileImage } from './TileImage';
 
 // Wider than a screen pixel at the lowest zoom, so that rounding a clip never trims a tile.
 const CLIP_MARGIN = 16;
-// Strips overlap and each is drawn apart, so tiles that the brush has left are made whole again.
-const MOST_PATCHED_TILES = 12;
+// 64 MB, which is three layers of a 2048 px canvas and some to spare.
+const MOST_READY_IMAGES = 256;
 
 function forgetPicture(part) {
   part.picture?.dispose();
   part.picture = null;
 }
 
-// A source is a tile id, or `{ pixels, over, top, bottom }` for a tile under the brush, which differs
-// from the tile `over` only between those rows. If its stroke is kept, it names the id that it `became`.
-export function createMosaic({ graphics, tiles, compositor }, artworkWidth) {
-  const blank = new TileImage(graphics).patch(new Uint8Array(TILE_BYTES));
-  const images = new Map(); // source → { image, uses }
-  const cells = new Map(); // key → { recipe, place, row, picture }
+function markChanged(cell) {
+  forgetPicture(cell);
+  forgetPicture(cell.row);
+}
+
+export function createMosaic(core, artworkWidth) {
+  const { graphics, compositor } = core;
+  const shelf = createImageShelf(core, markChanged);
+  const cells = new Map(); // key → { recipe, ready, wasPainted, place, row, picture }
   const rows = new Map(); // y → { cells, picture }
-  const patched = new Map(); // source → its cell, least recently painted first
+  const readyCells = new Set(); // least recently made ready first
+  let readyCount = 0;
   let wasCrisp = false;
 
   function cellAt(key) {
     if (!cells.has(key)) {
       const place = tileRect(key);
       if (!rows.has(place.y)) rows.set(place.y, { cells: [], picture: null });
-      const cell = { recipe: [], place, row: rows.get(place.y), picture: null };
-      cell.row.cells.push(cell);
+      const row = rows.get(place.y);
+      const cell = { recipe: [], ready: [], wasPainted: false, place, row, picture: null };
+      row.cells.push(cell);
       cells.set(key, cell);
     }
     return cells.get(key);
   }
 
-  function markChanged(cell) {
-    forgetPicture(cell);
-    forgetPicture(cell.row);
-  }
-
-  function dropImage(source) {
-    const entry = images.get(source);
-    if (--entry.uses > 0) return;
-    entry.image.dispose();
-    images.delete(source);
-    patched.delete(source);
-  }
-
-  function notePatched(source, cell) {
-    patched.delete(source);
-    patched.set(source, cell);
-    if (patched.size <= MOST_PATCHED_TILES) return;
-    const [[oldest, itsCell]] = patched;
-    patched.delete(oldest);
-    const pixels = oldest.pixels ?? tiles.peek(oldest);
-    if (pixels) images.get(oldest).image.patch(pixels);
-    markChanged(itsCell);
-  }
-
-  function newImage(source, cell) {
-    if (!source.pixels) {
-      const painted = sourcesOf(cell.recipe).find(({ became }) => became === source);
-      if (!painted) return new TileImage(graphics).patch(tiles.peek(source));
-      if (patched.delete(painted)) notePatched(source, cell);
-      return new TileImage(graphics, images.get(painted).image);
-    }
-    const under = source.over ? images.get(source.over)?.image : blank;
-    if (!under) return new TileImage(graphics).patch(source.pixels);
-    notePatched(source, cell);
-    return new TileImage(graphics, under).patch(source.pixels, source.top, source.bottom);
+  function setReady(cell, ids) {
+    if (!shelf.swap(cell, cell.ready, ids)) return;
+    readyCount += ids.length - cell.ready.length;
+    cell.ready = ids;
+    readyCells.delete(cell);
+    if (ids.length > 0) readyCells.add(cell);
   }
 
   function recordCell({ recipe, place }, crisp) {
@@ -80,7 +56,7 @@ export function createMosaic({ graphics, tiles, compositor }, artworkWidth) {
       if (recipe.some(({ clips }) => clips.length > 0))
         canvas.clipRect(bounds, graphics.ClipOp.Intersect, false);
       compositor.draw(canvas, recipe, (source, paint) =>
-        images.get(source).image.draw(canvas, place, crisp, paint),
+        shelf.imageOf(source).draw(canvas, place, crisp, paint),
       );
     });
   }
@@ -97,15 +73,8 @@ export function createMosaic({ graphics, tiles, compositor }, artworkWidth) {
   return {
     // False if a source is not in memory.
     set(key, recipe) {
-      const sources = sourcesOf(recipe);
-      if (!sources.every((source) => images.has(source) || source.pixels || tiles.peek(source)))
-        return false;
       const cell = cellAt(key);
-      for (const source of sources) {
-        if (!images.has(source)) images.set(source, { image: newImage(source, cell), uses: 0 });
-        images.get(source).uses++;
-      }
-      sourcesOf(cell.recipe).forEach(dropImage);
+      if (!shelf.swap(cell, sourcesOf(cell.recipe), sourcesOf(recipe))) return false;
       cell.recipe = recipe;
       markChanged(cell);
       return true;
@@ -113,13 +82,21 @@ export function createMosaic({ graphics, tiles, compositor }, artworkWidth) {
 
     // Takes new rows of a tile under the brush. False if that source is not on show.
     repaint(key, source, top, bottom) {
-      const entry = images.get(source);
-      if (!entry) return false;
-      const cell = cells.get(key);
+      const cell = cellAt(key);
+      cell.wasPainted = true;
+      if (!shelf.imageOf(source)) return false;
       markChanged(cell);
-      entry.image.patch(source.pixels, top, bottom);
-      notePatched(source, cell);
+      shelf.patch(cell, source, top, bottom);
       return true;
+    },
+
+    // Keeps images of the tiles that a stroke here would need. When there is no more room, places
+    // where the artist has been painting push out the others.
+    keepReady(key, ids) {
+      const cell = cellAt(key);
+      const fits = readyCount - cell.ready.length + ids.length <= MOST_READY_IMAGES;
+      setReady(cell, fits || cell.wasPainted ? ids : []);
+      while (readyCount > MOST_READY_IMAGES) setReady(readyCells.values().next().value, []);
     },
 
     draw(canvas, visibleRect, crisp) {
@@ -133,9 +110,8 @@ export function createMosaic({ graphics, tiles, compositor }, artworkWidth) {
 
     dispose() {
       cells.forEach(markChanged);
-      for (const { image } of images.values()) image.dispose();
-      blank.dispose();
-      for (const collection of [images, cells, rows, patched]) collection.clear();
+      shelf.dispose();
+      for (const collection of [cells, rows, readyCells]) collection.clear();
     },
   };
 }

@@ -1,5 +1,6 @@
 // Keeps the mosaic up to date. A changed tile shows at once as its folded layers, which the graphics
 // chip stacks; between strokes it is flattened to one image, and made ready for the next stroke.
+import { nextTask } from '../../utils/nextTask';
 import { whenPenIsUp } from '../../utils/penActivity';
 import { singleTileRecipe } from '../layers/recipe';
 import { tileRect } from '../tiles/grid';
@@ -70,9 +71,11 @@ export function createRefresher(core, { mosaic, onChange, onError }) {
   }
 
   async function warm(key, started) {
-    await loadAll(await started.fold(key));
-    if (scene !== started) return;
+    const ids = await started.fold(key);
+    await loadAll(ids);
+    if (scene !== started || isStopped) return;
     cold.delete(key);
+    mosaic.keepReady(key, ids.filter(Boolean));
     // Besides what is in use, one earlier picture is kept for undo.
     flats.find(key, scene.wholeRecipe(key));
     flats.keepNewest(key, scene.standIns.length + 2);
@@ -86,6 +89,8 @@ export function createRefresher(core, { mosaic, onChange, onError }) {
   }
 
   async function work() {
+    // The change that asked for this is drawn first.
+    await nextTask();
     for (;;) {
       await pace();
       await whenPenIsUp();

@@ -1,0 +1,78 @@
+// The screen's images by source, each kept for as long as something holds it.
+//
+// A source is a tile id, or `{ pixels, over, top, bottom }` for a tile under the brush, which differs
+// from the tile `over` only between those rows. If its stroke is kept, it names the id that it `became`.
+import { TILE_BYTES } from '../tiles/grid';
+import { TileImage } from './TileImage';
+
+// Strips overlap and each is drawn apart, so tiles that the brush has left are made whole again.
+const MOST_PATCHED_TILES = 12;
+
+// `onChanged(place)` is told when an image has been replaced unasked, with the place where it was patched.
+export function createImageShelf({ graphics, tiles }, onChanged) {
+  const blank = new TileImage(graphics).patch(new Uint8Array(TILE_BYTES));
+  const entries = new Map(); // source → { image, uses }
+  const patched = new Map(); // source → its place, least recently painted first
+
+  const imageOf = (source) => entries.get(source)?.image;
+  const pixelsOf = (source) => source.pixels ?? tiles.peek(source);
+
+  function notePatched(source, place) {
+    patched.delete(source);
+    patched.set(source, place);
+    if (patched.size <= MOST_PATCHED_TILES) return;
+    const oldest = patched.keys().next().value;
+    const pixels = pixelsOf(oldest);
+    if (pixels) imageOf(oldest).patch(pixels);
+    onChanged(patched.get(oldest));
+    patched.delete(oldest);
+  }
+
+  function newImage(source, place, earlier) {
+    const painted = earlier.find(({ became }) => became === source);
+    if (painted) {
+      if (patched.delete(painted)) notePatched(source, place);
+      return new TileImage(graphics, imageOf(painted));
+    }
+    const under = source.pixels && (source.over ? imageOf(source.over) : blank);
+    if (!under) return new TileImage(graphics).patch(pixelsOf(source));
+    notePatched(source, place);
+    return new TileImage(graphics, under).patch(source.pixels, source.top, source.bottom);
+  }
+
+  function release(source) {
+    const entry = entries.get(source);
+    if (--entry.uses > 0) return;
+    entry.image.dispose();
+    entries.delete(source);
+    patched.delete(source);
+  }
+
+  return {
+    imageOf,
+
+    // Holds `sources` instead of `earlier` ones. False, with nothing done, if one is not in memory.
+    swap(place, earlier, sources) {
+      if (!sources.every((source) => entries.has(source) || pixelsOf(source))) return false;
+      for (const source of sources) {
+        if (!entries.has(source))
+          entries.set(source, { image: newImage(source, place, earlier), uses: 0 });
+        entries.get(source).uses++;
+      }
+      earlier.forEach(release);
+      return true;
+    },
+
+    patch(place, source, top, bottom) {
+      imageOf(source).patch(source.pixels, top, bottom);
+      notePatched(source, place);
+    },
+
+    dispose() {
+      for (const { image } of entries.values()) image.dispose();
+      blank.dispose();
+      entries.clear();
+      patched.clear();
+    },
+  };
+}
