@@ -73,6 +73,15 @@ async function migrate(db) {
   });
 }
 
+function reasonOf(error) {
+  // `tries` lists the places in which better-sqlite3 looked for its compiled part.
+  if (error.code !== 'ERR_DLOPEN_FAILED' && !error.tries) return error.message || error.code;
+  return (
+    `better-sqlite3 is not built for Node ${process.versions.node}. After a global install, run ` +
+    '`npm rebuild -g --allow-scripts=better-sqlite3 better-sqlite3`; otherwise `npm rebuild`'
+  );
+}
+
 async function openDatabase(settings, logger) {
   const warn = (message) => logger.warn(String(message).split('\n')[0]);
   const db = knex({
@@ -84,7 +93,7 @@ async function openDatabase(settings, logger) {
     await migrate(db);
   } catch (error) {
     await db.destroy();
-    throw new Error(`Cannot open the database: ${error.message || error.code}`, { cause: error });
+    throw new Error(`Cannot open the database: ${reasonOf(error)}`, { cause: error });
   }
   return db;
 }
