@@ -1,7 +1,7 @@
 // The root of the app: its providers, and the wait for fonts and stored state.
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -42,4 +42,8 @@ export default function App({ store: givenStore }) {
   );
 }
 
-const styles = StyleSheet.create({ root: { flex: 1 } });
+// Android mirrors an app for a right-to-left system language. This one is in English, and the colour
+// wheel's handle would move against the finger.
+const styles = StyleSheet.create({
+  root: { flex: 1, ...Platform.select({ android: { direction: 'ltr' } }) },
+});
