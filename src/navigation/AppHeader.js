@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RoundButton } from '../components/RoundButton';
 import { colours, sizes, spacing, text } from '../constants/theme';
 
-export function AppHeader({ navigation, route, options, back }) {
+function AppHeader({ navigation, route, options, back }) {
   const { top, left, right } = useSafeAreaInsets();
   const backButton = back && (
     <RoundButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />

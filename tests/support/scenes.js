@@ -81,7 +81,6 @@ function scenesBeforeAll(scenes, canvas) {
 }
 
 module.exports = {
-  CANVAS,
   MIDDLE,
   PRESET_NAMES,
   band,

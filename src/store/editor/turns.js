@@ -15,7 +15,7 @@ export function refuseIf(message) {
   if (message) throw new Refusal(message);
 }
 
-export const refuse = (message) => (dispatch) => {
+const refuse = (message) => (dispatch) => {
   dispatch(showToast(message));
   return { refused: message };
 };

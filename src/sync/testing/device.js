@@ -7,7 +7,7 @@ import { openLine } from './line';
 const BLANK = { width: 512, height: 512, paper: '#ffffff' };
 
 /** Each numbered stroke has a place of its own on the canvas. */
-export const placeOf = (number) => ({
+const placeOf = (number) => ({
   x: 24 + 40 * (number % 12),
   y: 24 + 40 * Math.floor(number / 12),
 });

@@ -7,7 +7,7 @@ import axios from 'axios';
 import { spawnServer } from '../../../backend/tests/serverProcess';
 import { createDevice } from './device';
 
-export const PASSWORD = 'a long enough password';
+const PASSWORD = 'a long enough password';
 
 /** Call at the top of a test file. The server lasts for the file, and each device for its test. */
 export function setUpWorld() {

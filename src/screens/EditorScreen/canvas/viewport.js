@@ -2,8 +2,8 @@
 // A stage is { width, height, pixelRatio, margin: { x, y }, paper: { width, height } }.
 import { clamp } from './geometry';
 
-export const MIN_ZOOM = 0.1;
-export const MAX_ZOOM = 8;
+const MIN_ZOOM = 0.1;
+const MAX_ZOOM = 8;
 const ALWAYS_IN_VIEW = 64;
 
 /** Device pixels per canvas pixel: 1 is "100%". */
@@ -46,7 +46,7 @@ function fittingScale({ width, height, margin, paper, pixelRatio }) {
 }
 
 /** Puts a canvas pixel under a screen point, as far as the limits on zoom and pan allow. */
-export function pin(stage, canvasPoint, screenPoint, wantedScale) {
+function pin(stage, canvasPoint, screenPoint, wantedScale) {
   const { pixelRatio, paper } = stage;
   // On a coarse screen the largest paper only fits below the usual floor.
   const floor = Math.min(MIN_ZOOM / pixelRatio, fittingScale(stage));

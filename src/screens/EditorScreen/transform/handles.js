@@ -27,7 +27,7 @@ const halfSide = ({ bounds, scale }, side, unit) =>
   Math.max((bounds[side] * scale) / 2, SMALLEST_HALF_SIDE * unit);
 
 /** Into (-180, 180]. */
-export const wrapDegrees = (degrees) => degrees - 360 * Math.ceil((degrees - 180) / 360);
+const wrapDegrees = (degrees) => degrees - 360 * Math.ceil((degrees - 180) / 360);
 
 export const isSnapped = (degrees) => degrees % SNAP_STEP_DEGREES === 0;
 
