@@ -88,7 +88,13 @@ const towards = (fullCoat) => (brushColour) => (pixels, base, marks, count, colo
       target = fullCoat((lastUnder = under), (lastColour = colour));
     }
     const level = mark & 255;
-    pixels[index] = level === 255 || under === target ? target : mixPixels(under, target, level);
+    const rest = 256 - level;
+    pixels[index] =
+      level === 255
+        ? target
+        : ((((under & 0xff00ff) * rest + (target & 0xff00ff) * level + 0x7f007f) >> 8) & 0xff00ff) |
+          ((((under >> 8) & 0xff00ff) * rest + ((target >> 8) & 0xff00ff) * level + 0x7f007f) &
+            ~0xff00ff);
   }
 };
 

@@ -4,7 +4,7 @@ import { createStamping } from '../brushes/stamping';
 import { createSweeping } from '../brushes/sweeping';
 import { opaquePixel } from './pixels';
 import { blankPlane, copyOfPlane } from './planes';
-import { createShading } from './shading';
+import { createShading, shownTypeFor } from './shading';
 import { createSurface } from './surface';
 import { BLUR_REACH, createBlurrer } from './tips/blur';
 import { createBristles } from './tips/bristles';
@@ -42,7 +42,7 @@ function planesFor(brush) {
       return;
     }
     tile.ink = blankPlane(Uint16Array);
-    tile.shown = blankPlane(Uint8Array);
+    tile.shown = blankPlane(shownTypeFor(brush));
     if (brush.wetMix) tile.colours = blankPlane(Int32Array);
     if (blurs(brush)) tile.blurred = blankPlane(Int32Array);
   };

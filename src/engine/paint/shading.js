@@ -33,7 +33,10 @@ function findGrained({ ink, shown, dirty }, marks, { table, tooth }) {
   return count;
 }
 
-/** The texture is three parts cloud, at twice its size and moved by `offset`, to one part paper. */
+/**
+ * The texture is three parts cloud, at twice its size and moved by `offset`, to one part paper. That is
+ * dear and most of a wash stays as it was, so here `shown` holds ink and not levels.
+ */
 function findWashed({ ink, shown, dirty, left, top }, marks, { table, tooth, clouds, offset }) {
   const { from, to, bottom } = dirty;
   let count = 0;
@@ -41,9 +44,10 @@ function findWashed({ ink, shown, dirty, left, top }, marks, { table, tooth, clo
     const cloudRow = (((top + row + (offset >> 9)) >> 1) & 255) << 8;
     const toCloudX = left + (offset & 511) - (row << 8);
     for (let index = (row << 8) + from[row], end = (row << 8) + to[row]; index < end; index++) {
+      if (ink[index] === shown[index]) continue;
       const texture = 3 * clouds[cloudRow | (((index + toCloudX) >> 1) & 255)] + tooth[index];
-      const level = table[((ink[index] >> 7) << 5) | (texture >> 5)];
-      if (level !== shown[index]) marks[count++] = (index << 8) | (shown[index] = level);
+      const amount = (shown[index] = ink[index]);
+      marks[count++] = (index << 8) | table[((amount >> 7) << 5) | (texture >> 5)];
     }
   }
   return count;
@@ -60,11 +64,16 @@ function startAgain({ base, shown, dirty }, pixels) {
   }
 }
 
+const finderFor = (brush) => (brush.grain ? findGrained : brush.wetEdge ? findWashed : findPlain);
+
+/** The type of a tile's `shown` plane. */
+export const shownTypeFor = (brush) => (finderFor(brush) === findWashed ? Uint16Array : Uint8Array);
+
 /** Returns `shade(tile)`. A tile's `colours` or `blurred` plane, if it has one, replaces the colour. */
 export function createShading({ surface, brush, colour, action, alphaLock, isSolid, patternSeed }) {
   const blend = blendFor(action, alphaLock, colour);
   const marksClear = !alphaLock && action !== 'erase';
-  const find = brush.grain ? findGrained : brush.wetEdge ? findWashed : findPlain;
+  const find = finderFor(brush);
   const lookups = {
     table: levelTable(brush, isSolid),
     tooth: find === findPlain ? null : paperTooth(brush.grainSize),
