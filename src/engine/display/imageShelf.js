@@ -49,6 +49,7 @@ export function createImageShelf({ graphics, tiles }, onChanged) {
   }
 
   return {
+    blank,
     imageOf,
 
     // Holds `sources` instead of `earlier` ones. False, with nothing done, if one is not in memory.

@@ -27,7 +27,7 @@ export function createMosaic(core, artworkWidth) {
   const rows = new Map(); // y → { cells, picture }
   const readyCells = new Set(); // least recently made ready first
   let readyCount = 0;
-  let wasCrisp = false;
+  let wasCrisp = null;
 
   function cellAt(key) {
     if (!cells.has(key)) {
@@ -100,8 +100,13 @@ export function createMosaic(core, artworkWidth) {
     },
 
     draw(canvas, visibleRect, crisp) {
-      if (crisp !== wasCrisp) cells.forEach(markChanged);
-      wasCrisp = crisp;
+      if (crisp !== wasCrisp) {
+        cells.forEach(markChanged);
+        wasCrisp = crisp;
+        // The graphics chip compiles its program for tiles now, and not under the first stroke.
+        const inView = { x: Math.max(0, visibleRect.x), y: Math.max(0, visibleRect.y) };
+        shelf.blank.draw(canvas, inView, crisp, compositor.paintFor('normal'));
+      }
       for (const [y, row] of rows) {
         if (y + TILE_SIZE < visibleRect.y || y > visibleRect.y + visibleRect.height) continue;
         canvas.drawPicture((row.picture ??= recordRow(y, row, crisp)));
