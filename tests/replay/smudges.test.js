@@ -82,6 +82,7 @@ describe.each([16, 60, 170])('Blur of size %d', (size) => {
     along: [block, downTheEdge],
     across: [block, blur(line([150, 256], [400, 256]))],
     often: [block, range(1, 6).map(() => downTheEdge)],
+    veryOften: [block, range(1, 30).map(() => downTheEdge)],
   });
   const edge = (name) => range(230, 289).map((x) => alphaAt(pictures[name], [x, 256]));
   const softness = (name) => edge(name).filter((alpha) => alpha > 8 && alpha < 247).length;
@@ -102,8 +103,9 @@ describe.each([16, 60, 170])('Blur of size %d', (size) => {
   });
 
   test('leaves no halo beside transparency', () => {
-    expect(colourErrorOf(pictures.along, OCHRE.rgb, 48)).toBeLessThanOrEqual(7);
-    expect(colourErrorOf(pictures.often, OCHRE.rgb, 48)).toBeLessThanOrEqual(10);
+    for (const name of ['along', 'often', 'veryOften']) {
+      expect(colourErrorOf(pictures[name], OCHRE.rgb, 48)).toBeLessThanOrEqual(7);
+    }
   });
 });
 

@@ -5,9 +5,7 @@
 // so that two coats of 50% make exactly 128 and then 191. A non-zero entry of `colours`, if there is such a
 // plane, replaces the brush's colour. The loops that large brushes lean on have `mixPixels` written out,
 // since without a JIT the call costs as much as the sum.
-import { lockedTo, mixPixels, shadesOf, withAlpha } from './pixels';
-
-const coat = (under, colour, level) => (level === 255 ? colour : mixPixels(under, colour, level));
+import { lockedTo, mixKeepingColour, mixPixels, shadesOf, withAlpha } from './pixels';
 
 /** Source-over. */
 function createCover(brushColour) {
@@ -98,14 +96,19 @@ const towards = (fullCoat) => (brushColour) => (pixels, base, marks, count, colo
   }
 };
 
-/** Goes towards `colours` as they are, clear ones included. */
+/** Goes towards `colours`, clear ones included, which are not premultiplied. */
 const replace = (alphaLock) => () => (pixels, base, marks, count, colours) => {
   for (let at = 0; at < count; at++) {
     const mark = marks[at];
     const index = mark >> 8;
     const under = base[index];
     const colour = colours[index];
-    const pixel = under === colour ? under : coat(under, colour, mark & 255);
+    const level = mark & 255;
+    const isOpaque = (under & colour) >> 24 === -1;
+    let pixel = colour;
+    if (!isOpaque && under | colour)
+      pixel = mixKeepingColour(under, colour, level === 255 ? 256 : level);
+    else if (under !== colour && level < 255) pixel = mixPixels(under, colour, level);
     pixels[index] = alphaLock ? lockedTo(under, pixel) : pixel;
   }
 };

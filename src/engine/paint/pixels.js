@@ -20,6 +20,33 @@ export function mixPixels(from, to, share) {
   return ((redBlue >> 8) & PAIR) | (greenAlpha & ~PAIR);
 }
 
+/**
+ * Like `mixPixels`, but `to` is not premultiplied. A faint mix may add a level to alpha and too little to
+ * round to a weak channel, stroke after stroke. So this takes the colour of `to` at the new alpha, and adds
+ * what `from` differed by, rounded towards nothing.
+ */
+export function mixKeepingColour(from, to, share) {
+  const fromAlpha = from >>> 24;
+  const alpha = fromAlpha + ((((to >>> 24) - fromAlpha) * share + 127) >> 8);
+  const rest = 1 - share / 256;
+  const was = fromAlpha / 255;
+  const now = alpha / 255;
+  let red = to & 255;
+  let green = (to >> 8) & 255;
+  let blue = (to >> 16) & 255;
+  red = ((red * now + 0.5) | 0) + ((((from & 255) - ((red * was + 0.5) | 0)) * rest) | 0);
+  green =
+    ((green * now + 0.5) | 0) + (((((from >> 8) & 255) - ((green * was + 0.5) | 0)) * rest) | 0);
+  blue =
+    ((blue * now + 0.5) | 0) + (((((from >> 16) & 255) - ((blue * was + 0.5) | 0)) * rest) | 0);
+  return (
+    (red < 0 ? 0 : red < alpha ? red : alpha) |
+    ((green < 0 ? 0 : green < alpha ? green : alpha) << 8) |
+    ((blue < 0 ? 0 : blue < alpha ? blue : alpha) << 16) |
+    (alpha << 24)
+  );
+}
+
 /** The same colour with another alpha. The pixel must not be clear. */
 export function withAlpha(pixel, alpha) {
   const scale = ((alpha << 16) / (pixel >>> 24)) | 0;
