@@ -99,11 +99,25 @@ test.each([
   expect(safeFileName(title, 'png')).toBe(name);
 });
 
+test('an export that is refused half-way is not shared, and leaves no file', async () => {
+  const fill = (append) => {
+    append(Uint8Array.of(1));
+    return { refused: 'No room' };
+  };
+  expect(await shareFile({ name: 'a.ora', fill })).toEqual({ refused: 'No room' });
+  expect(shareAsync).not.toHaveBeenCalled();
+  expect(fs.readdirSync(`${cacheFolder}/exports`)).toEqual([]);
+});
+
 test('any title can be shared, and only the last export stays', () =>
   fc.assert(
     fc.asyncProperty(fc.string({ unit: 'binary', maxLength: 300, size: 'max' }), async (title) => {
       const name = safeFileName(title, 'ora');
-      await shareFile({ name, bytes: Uint8Array.of(1, 2), mimeType: 'image/openraster' });
+      const fill = (append) => {
+        [1, 2].forEach((byte) => append(Uint8Array.of(byte)));
+        return {};
+      };
+      await shareFile({ name, fill, mimeType: 'image/openraster' });
       expect([...fs.readFileSync(fileURLToPath(shareAsync.mock.lastCall[0]))]).toEqual([1, 2]);
       expect(fs.readdirSync(`${cacheFolder}/exports`)).toEqual([name]);
     }),

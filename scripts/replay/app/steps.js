@@ -79,10 +79,13 @@ export const STEPS = {
   async export(step, context) {
     const isPng = /\.png$/i.test(step.file);
     const options = pngOptions(step, context.editor().artwork);
-    const { bytes, ...result } = await context.dispatch(
-      isPng ? editor.exportPng(options) : exportOpenRaster(),
+    const file = context.locate(step.file);
+    const append = (bytes) => fs.appendFileSync(file, bytes);
+    fs.writeFileSync(file, '');
+    const result = await context.dispatch(
+      isPng ? editor.exportPng(append, options) : exportOpenRaster(append),
     );
-    if (bytes) fs.writeFileSync(context.locate(step.file), bytes);
+    if (result.refused) fs.rmSync(file);
     return result;
   },
 

@@ -1,7 +1,8 @@
 // A layer's own pixels as PNG files, each small enough for a phone to decode.
 import { bareLayer } from '../layers/layer';
 import { TILE_SIZE, tilePosition } from '../tiles/grid';
-import { newSurface, pngBytes, using } from '../tiles/images';
+import { newSurface, using } from '../tiles/images';
+import { encodePng } from './encodePng';
 import { MAX_PICTURE_PIXELS } from './limits';
 
 // A PNG cannot be empty.
@@ -41,7 +42,7 @@ export async function maskedPng(engine, artwork, { layer, base }, rect) {
     await draw(layer);
     paint.setBlendMode(graphics.BlendMode.DstIn);
     await draw(base);
-    return using(surface.makeImageSnapshot(), (image) => pngBytes(graphics, image));
+    return await encodePng(graphics, surface);
   } finally {
     paint.dispose();
     surface.dispose();

@@ -2,10 +2,12 @@
 import { checksum } from './checksum';
 
 export const PNG_HEADER_BYTES = 24;
+// A chunk's length, type and checksum.
+export const CHUNK_FRAME_BYTES = 12;
 
-const START = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a, 0, 0, 0, 13, 0x49, 0x48, 0x44, 0x52];
-const SIGNATURE_BYTES = 8;
-const CHUNK_FRAME_BYTES = 12;
+export const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
+
+const START = [...PNG_SIGNATURE, 0, 0, 0, 13, 0x49, 0x48, 0x44, 0x52];
 const IEND = 0x49454e44;
 
 const viewOf = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
@@ -20,7 +22,7 @@ export function pngSize(header) {
 
 export async function isWholePng(bytes) {
   const view = viewOf(bytes);
-  for (let at = SIGNATURE_BYTES; at + CHUNK_FRAME_BYTES <= bytes.length;) {
+  for (let at = PNG_SIGNATURE.length; at + CHUNK_FRAME_BYTES <= bytes.length;) {
     const end = at + CHUNK_FRAME_BYTES + view.getUint32(at);
     if (end > bytes.length) return false;
     if ((await checksum(bytes.subarray(at + 4, end - 4))) !== view.getUint32(end - 4)) return false;

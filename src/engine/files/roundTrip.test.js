@@ -40,8 +40,14 @@ async function essenceOf({ layers, ...canvas }) {
   return { ...canvas, layers: described };
 }
 
+async function fileOf(artwork, options) {
+  const pieces = [];
+  await writeOpenRaster(engine, artwork, (bytes) => pieces.push(bytes), options);
+  return new Uint8Array(Buffer.concat(pieces));
+}
+
 async function unpacked(artwork) {
-  const files = unzipSync(await writeOpenRaster(engine, artwork));
+  const files = unzipSync(await fileOf(artwork));
   const image = readStackXml(strFromU8(files['stack.xml']));
   return { files, image, topFirst: image.children[0].children };
 }
@@ -72,7 +78,7 @@ test('any drawing comes back with every pixel and property, and nothing to tell'
         layers.push(newLayer({ ...fields, includeInExport: fields.isReference, tiles }));
       }
       const artwork = artworkOf(layers, { paper });
-      const bytes = await writeOpenRaster(engine, artwork, { selectedLayerId: layers[0].id });
+      const bytes = await fileOf(artwork, { selectedLayerId: layers[0].id });
       const opened = await openArchive(engine, bytes);
       expect(await essenceOf(opened.artwork)).toEqual(await essenceOf(artwork));
       expect(opened.selectedLayerId).toBe(opened.artwork.layers[0].id);
@@ -82,9 +88,19 @@ test('any drawing comes back with every pixel and property, and nothing to tell'
   );
 });
 
+test('each picture is handed over before the next is made', async () => {
+  const layers = [newLayer({ tiles: await patch('red', 0, 0) }), newLayer(), newLayer()];
+  const render = jest.spyOn(engine, 'renderPng');
+  const madeByThen = [];
+  await writeOpenRaster(engine, artworkOf(layers), (bytes) => {
+    if (pngSize(bytes)) madeByThen.push(render.mock.calls.length);
+  });
+  expect(madeByThen).toEqual([1, 2, 3, 4, 5]);
+});
+
 test('twenty layers and their paper come back', async () => {
   const artwork = artworkOf(Array.from({ length: 20 }, newLayer), { paper: '#102030' });
-  const opened = await openArchive(engine, await writeOpenRaster(engine, artwork));
+  const opened = await openArchive(engine, await fileOf(artwork));
   expect(await essenceOf(opened.artwork)).toEqual(await essenceOf(artwork));
 });
 
@@ -92,7 +108,7 @@ test('a layer that sprawls a canvas beyond each edge goes in pieces, and comes b
   const tiles = { ...(await patch('red', -4096, -4096)), ...(await patch('blue', 6000, 8170)) };
   const size = { width: 4096, height: 4096 };
   const artwork = artworkOf([newLayer({ opacity: 40, tiles })], size);
-  const opened = await openArchive(engine, await writeOpenRaster(engine, artwork));
+  const opened = await openArchive(engine, await fileOf(artwork));
   expect(await essenceOf(opened.artwork)).toEqual(await essenceOf(artwork));
 });
 
@@ -101,7 +117,7 @@ test('the file is laid out as the specification asks', async () => {
     newLayer({ name: 'Under', locked: true, tiles: await patch('red', -5, 30) }),
     newLayer({ name: 'Over\u0000', visible: false, opacity: 25, blendMode: 'color-dodge' }),
   ];
-  const bytes = await writeOpenRaster(engine, artworkOf(layers));
+  const bytes = await fileOf(artworkOf(layers));
   expect(strFromU8(bytes.subarray(30, 54))).toBe('mimetypeimage/openraster');
   unzipSync(bytes, { filter: ({ compression }) => void expect(compression).toBe(0) });
 

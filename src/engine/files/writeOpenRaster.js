@@ -1,9 +1,10 @@
 // Writes a drawing as an OpenRaster file that looks the same in other apps and comes back whole.
-import { strToU8, zipSync } from 'fflate';
+import { strToU8 } from 'fflate';
 import { clippingGroups, exportedLayers, newLayer } from '../layers/layer';
 import { CLIPPING_OP, opOfMode } from './compositeOps';
 import { layerPng, maskedPng, pictureRects } from './layerPictures';
 import { OWN_NAMESPACE, writeStackXml } from './stackXml';
+import { createZipWriter } from './zipWriter';
 
 const THUMBNAIL_SIDE = 256;
 
@@ -33,23 +34,23 @@ const clippedLooksOf = (layer) =>
     ? { ...looksOf(layer), 'composite-op': CLIPPING_OP }
     : { ...looksOf(layer), 'alpha-preserve': true };
 
-function createWriter(engine, artwork, { selectedLayerId, stepCount, onProgress }) {
-  const files = {};
+function createWriter(engine, artwork, zip, { selectedLayerId, stepCount, onProgress }) {
+  let pictureCount = 0;
   let stepsDone = 0;
   const report = (part) => onProgress?.((stepsDone + part) / stepCount);
 
-  function store(png) {
-    const path = `data/layer${Object.keys(files).length}.png`;
-    files[path] = png;
+  async function store(png) {
+    const path = `data/layer${pictureCount++}.png`;
+    await zip.add(path, png);
     return path;
   }
 
   // Apps that cannot clip a blended layer get it cut to its base, and we keep it whole beside that.
   async function picture(layer, base, rect, onPart) {
-    const whole = store(await layerPng(engine, artwork, layer, rect, onPart));
+    const whole = await store(await layerPng(engine, artwork, layer, rect, onPart));
     const place = { x: rect.x, y: rect.y };
     if (!base || layer.blendMode === 'normal') return { src: whole, ...place };
-    const src = store(await maskedPng(engine, artwork, { layer, base }, rect));
+    const src = await store(await maskedPng(engine, artwork, { layer, base }, rect));
     return { src, 'sd:src': whole, ...place };
   }
 
@@ -90,20 +91,22 @@ function createWriter(engine, artwork, { selectedLayerId, stepCount, onProgress 
   }
 
   async function paperElement() {
-    const src = store(await engine.renderPng(artwork, { layers: [] }));
+    const src = await store(await engine.renderPng(artwork, { layers: [] }));
     const attributes = { name: 'Paper', ...looksOf({}), src, x: 0, y: 0 };
     return { tag: 'layer', attributes: { ...attributes, 'sd:paper': artwork.paper } };
   }
 
-  return { files, report, groupElement, paperElement };
+  return { report, groupElement, paperElement };
 }
 
-// Resolves to the file's bytes.
-export async function writeOpenRaster(engine, artwork, { selectedLayerId, onProgress } = {}) {
+// Gives the file to `append(bytes)` a picture at a time.
+export async function writeOpenRaster(engine, artwork, append, options) {
   const layers = layersToWrite(artwork);
   const groups = clippingGroups(layers);
   const stepCount = layers.length + 1;
-  const writer = createWriter(engine, artwork, { selectedLayerId, stepCount, onProgress });
+  const zip = createZipWriter(append);
+  const writer = createWriter(engine, artwork, zip, { ...options, stepCount });
+  await zip.add('mimetype', strToU8('image/openraster'));
 
   let elements = [];
   for (const group of groups) elements.push(await writer.groupElement(group));
@@ -119,13 +122,9 @@ export async function writeOpenRaster(engine, artwork, { selectedLayerId, onProg
     children: [{ tag: 'stack', children: elements.reverse() }],
   });
 
-  // Nothing is deflated: the PNGs are already, and fflate is very slow without a JIT.
-  const entries = {
-    mimetype: strToU8('image/openraster'),
-    'stack.xml': strToU8(stack),
-    ...writer.files,
-    'mergedimage.png': await engine.renderPng(artwork, { onProgress: writer.report }),
-    'Thumbnails/thumbnail.png': await engine.renderPng(artwork, { maxSide: THUMBNAIL_SIDE }),
-  };
-  return zipSync(entries, { level: 0 });
+  const addFlat = async (path, how) => zip.add(path, await engine.renderPng(artwork, how));
+  await zip.add('stack.xml', strToU8(stack));
+  await addFlat('mergedimage.png', { onProgress: writer.report });
+  await addFlat('Thumbnails/thumbnail.png', { maxSide: THUMBNAIL_SIDE });
+  zip.finish();
 }

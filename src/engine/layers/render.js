@@ -1,7 +1,8 @@
 // A whole picture as one image, for export, thumbnails and the eye dropper.
 import tinycolor from 'tinycolor2';
+import { encodePng } from '../files/encodePng';
 import { keysInRect, tileRect } from '../tiles/grid';
-import { newSurface, pngBytes, readPixels, using } from '../tiles/images';
+import { newSurface, readPixels } from '../tiles/images';
 import { canvasRect, intersection } from '../tiles/rects';
 import { exportedLayers } from './layer';
 import { recipeAt, shownGroups, signatureOf, singleTileRecipe } from './recipe';
@@ -65,6 +66,7 @@ export function createRendering(core, { rect, maxSide = Infinity, paper = null }
       return eachTile(keysInRect(rect), visit, { onProgress, shouldStop });
     },
     snapshot: () => surface.makeImageSnapshot(),
+    png: () => encodePng(graphics, surface),
     straightPixels: () =>
       readPixels(graphics, canvas, canvasRect({ width, height }), graphics.AlphaType.Unpremul),
     dispose: () => surface.dispose(),
@@ -78,20 +80,20 @@ async function renderOnce(core, layers, options, read) {
       layers.map((layer) => layer.tiles),
       () => rendering.update(layers, options),
     );
-    return read(rendering);
+    return await read(rendering);
   } finally {
     rendering.dispose();
   }
 }
 
 // Options: `layers` (those that go out, unless given), `rect`, `maxSide`, `paper`, `onProgress`.
-export function renderImage(core, artwork, { layers = exportedLayers(artwork), ...options } = {}) {
-  const whole = { rect: canvasRect(artwork), paper: artwork.paper };
-  return renderOnce(core, layers, { ...whole, ...options }, (rendering) => rendering.snapshot());
-}
+const renderAs =
+  (read) =>
+  (core, artwork, { layers = exportedLayers(artwork), ...options } = {}) =>
+    renderOnce(core, layers, { rect: canvasRect(artwork), paper: artwork.paper, ...options }, read);
 
-export const renderPng = async (core, artwork, options) =>
-  using(await renderImage(core, artwork, options), (image) => pngBytes(core.graphics, image));
+export const renderImage = renderAs((rendering) => rendering.snapshot());
+export const renderPng = renderAs((rendering) => rendering.png());
 
 // The colour that the artist sees at a pixel, references included. Null where there is none.
 export function colourAt(core, { layers, paper }, x, y) {

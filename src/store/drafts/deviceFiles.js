@@ -23,11 +23,8 @@ export const exportDraft =
   async (dispatch, getState) => {
     const { render, mimeType } = FORMATS[format];
     const name = safeFileName(openDraftTitle(getState()), format);
-    const { bytes, refused } = await dispatch(render());
-    if (refused) return { refused };
     try {
-      await shareFile({ name, bytes, mimeType });
-      return {};
+      return await shareFile({ name, mimeType, fill: (append) => dispatch(render(append)) });
     } catch (error) {
       const message = `The file could not be exported (${error.message})`;
       dispatch(showToast(message));

@@ -38,11 +38,11 @@ export const importOpenRaster =
     }
   };
 
-// Resolves to `{ bytes }` for the open draft.
-export const exportOpenRaster = () => (dispatch, getState) =>
+// Gives the open draft's file to `append(bytes)`, piece by piece.
+export const exportOpenRaster = (append) => (dispatch, getState) =>
   dispatch(
     withOpenDraft('Exporting', async ({ engine, artwork, onProgress }) => {
       const { selectedLayerId } = getState().editor;
-      return { bytes: await writeOpenRaster(engine, artwork, { selectedLayerId, onProgress }) };
+      await writeOpenRaster(engine, artwork, append, { selectedLayerId, onProgress });
     }),
   );

@@ -53,10 +53,10 @@ export const startDraft =
     }
   };
 
-export const exportPng = (options) =>
-  withOpenDraft('Exporting', async ({ engine, artwork, onProgress }) => ({
-    bytes: await engine.renderPng(artwork, { ...options, onProgress }),
-  }));
+export const exportPng = (append, options) =>
+  withOpenDraft('Exporting', async ({ engine, artwork, onProgress }) => {
+    append(await engine.renderPng(artwork, { ...options, onProgress }));
+  });
 
 // A data URI, or null. Thumbnails have their own queue, so no stroke waits behind twenty of them.
 export const layerThumbnail = (layerId, side) => (dispatch, getState, extra) => {

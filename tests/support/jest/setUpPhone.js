@@ -4,6 +4,7 @@ require('react-native-gesture-handler/jestSetup');
 global.requestIdleCallback = require('node:timers').setImmediate;
 
 jest.mock('@shopify/react-native-skia', () => require('../phone/skia'));
+jest.mock('react-native-worklets', () => require('../phone/worklets'));
 // A path reaches a file that its package does not export.
 jest.mock('../../../node_modules/expo-file-system/src/ExpoFileSystem', () =>
   require('../phone/fileSystem'),

@@ -1,0 +1,2 @@
+// Replay encodes as a browser does.
+export * from './encodePng.web';
