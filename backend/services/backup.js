@@ -2,7 +2,6 @@
 const { createHash } = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
-const readline = require('node:readline');
 const { insertAll, isMysql } = require('../database');
 
 const FORMAT = 1;
@@ -17,9 +16,15 @@ const mediaFile = (folder, file) => path.join(folder, 'media', file);
 const manifestFile = (folder) => path.join(folder, 'backup.json');
 const damaged = (what) => new Error(`The backup is damaged: ${what}`);
 
+// Not with readline: in newer versions of Node it also ends a line at U+2028, which a post can hold.
 async function* readRows(folder, table) {
-  const input = fs.createReadStream(rowsFile(folder, table));
-  for await (const line of readline.createInterface({ input })) yield JSON.parse(line);
+  let rest = '';
+  for await (const chunk of fs.createReadStream(rowsFile(folder, table), 'utf8')) {
+    const lines = (rest + chunk).split('\n');
+    rest = lines.pop();
+    for (const line of lines) yield JSON.parse(line);
+  }
+  if (rest) throw damaged(`${table} is cut off`);
 }
 
 async function dumpTable(db, table, folder) {

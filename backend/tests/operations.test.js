@@ -70,6 +70,8 @@ test('a backup of a running server restores whole, and a damaged one not at all'
   const rows = fs.readFileSync(likes);
   fs.writeFileSync(likes, '');
   await expect(admin(target, 'restore', backup)).rejects.toThrow('damaged');
+  fs.writeFileSync(likes, rows.subarray(0, -9));
+  await expect(admin(target, 'restore', backup)).rejects.toThrow('likes is cut off');
   fs.writeFileSync(likes, rows);
   await admin(target, 'restore', backup);
   const restored = await startServer({ port: 0, logger: false, ...target.settings });
