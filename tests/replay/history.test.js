@@ -2,7 +2,7 @@
 const { createHash } = require('node:crypto');
 const fc = require('fast-check');
 const { strFromU8, unzipSync } = require('fflate');
-const { BLEND_MODES, MAX_UNDO_STEPS } = require('../../rules/canvas');
+const { BLEND_MODES, MAX_CANVAS_SIDE, MAX_UNDO_STEPS } = require('../../rules/canvas');
 const { replay } = require('../../scripts/replay/run');
 const { act, photo, pngOf, select, set, transform } = require('../support/layerScenes');
 const { range } = require('../support/marks');
@@ -112,4 +112,34 @@ test('a hundred steps are undone and redone exactly, and no more are kept', asyn
   expect(stateAt('redone')).toEqual(stateAt('last'));
   expect(resultOf(oneTooMany).refused).toBe('Nothing to undo');
   expect(resultOf(afterNewWork).refused).toBe('Nothing to redo');
+});
+
+test('on the largest canvas, each of a hundred steps comes back exactly from disk', async () => {
+  const [side, memoryBudgetMb] = [MAX_CANVAS_SIDE, 2];
+  const spotOf = (index) => [(index * 1237) % side, (index * 2741) % side];
+  const mark = (index) => [
+    colour(index % 2 ? '#d02020' : '#2040e0'),
+    stroke([0, 1].map((end) => [...spotOf(index % 40).map((at) => at + 90 * end), 1, 16 * end])),
+  ];
+  // Each mark lies over earlier ones, so only the right step shows its colour.
+  const probe = (index) => act('pick', { x: spotOf(index % 40)[0], y: spotOf(index % 40)[1] });
+  const picture = (name) => act('export', { file: `${name}.png` });
+  const places = range(1, MAX_UNDO_STEPS);
+  const probes = () => [undefined, ...places.map(probe)];
+  const [before, after, undone, redone] = range(1, 4).map(probes);
+  const steps = [
+    [brush('Round brush', { size: 60, opacity: 40 }), range(0, 9).map(mark), picture('first')],
+    places.map((place) => [before[place], mark(place), after[place]]),
+    [picture('last'), places.toReversed().map((place) => [act('undo'), undone[place]])],
+    [picture('undone'), places.map((place) => [act('redo'), redone[place]]), picture('redone')],
+  ].flat(Infinity);
+  const run = await replay({ width: side, height: side, memoryBudgetMb, steps });
+  const seen = (list) => places.map((place) => run.steps[steps.indexOf(list[place])].hex);
+
+  expect(run.peakStorageMb).toBeGreaterThan(10 * memoryBudgetMb);
+  seen(after).forEach((hex, index) => expect(hex).not.toBe(seen(before)[index]));
+  expect(seen(undone)).toEqual(seen(before));
+  expect(seen(redone)).toEqual(seen(after));
+  const isSame = (a, b) => run.file(`${a}.png`).equals(run.file(`${b}.png`));
+  expect([isSame('undone', 'first'), isSame('redone', 'last')]).toEqual([true, true]);
 });
