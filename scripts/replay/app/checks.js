@@ -3,6 +3,7 @@ import { BRUSH_SETTINGS, settingProblem } from '../../../rules/brush';
 import { BLEND_MODES, CANVAS_SIDE_MESSAGE, isCanvasSide } from '../../../rules/canvas';
 import { readHex } from '../../../rules/colour';
 import { PRESETS } from '../../../src/engine';
+import { DRAG_KINDS } from './drag';
 
 const LONGEST_STROKE_MS = 3600000;
 const FARTHEST_POINT = 1e5;
@@ -41,8 +42,7 @@ export const LAYER_FIELDS = {
   includeInExport: flag,
 };
 
-const PLAIN_STEPS =
-  'undo redo addLayer duplicateLayer deleteLayer clearLayer mergeDown layers reopen';
+const PLAIN_STEPS = 'undo redo addLayer duplicateLayer deleteLayer clearLayer mergeDown layers';
 
 const FIELDS = {
   ...Object.fromEntries(PLAIN_STEPS.split(' ').map((name) => [name, {}])),
@@ -71,6 +71,8 @@ const FIELDS = {
     mirror: oneOf(['horizontal', 'vertical']),
   },
   importImage: { file: required(text), reference: flag },
+  drag: { of: required(oneOf(DRAG_KINDS)) },
+  reopen: { compressed: flag },
   open: { file: required(text) },
   export: { file: fileEnding(/\.(png|ora)$/i, 'a .png or .ora name'), layer: index },
 };

@@ -5,8 +5,10 @@ import { readHex } from '../../../rules/colour';
 import { newLayer, presetNamed } from '../../../src/engine';
 import { exportOpenRaster, importOpenRaster } from '../../../src/store/drafts/openRaster';
 import * as editor from '../../../src/store/editor';
+import { runtimeOf } from '../../../src/store/editor/turns';
 import { brushChosen, colourChosen } from '../../../src/store/tools/slice';
 import { LAYER_FIELDS } from './checks';
+import { replayDrag } from './drag';
 import { replayStroke } from './stroke';
 
 const fieldsOf = (step) =>
@@ -16,6 +18,10 @@ const plainly =
   (thunk) =>
   (step, { dispatch }) =>
     dispatch(thunk());
+
+// What the editor does once it has been idle for a while.
+const compressTiles = (dispatch, getState, extra) =>
+  runtimeOf(extra).open.workspace.compress(() => false);
 
 function pngOptions({ layer: index }, { layers }) {
   if (index === undefined) return {};
@@ -30,6 +36,7 @@ export const STEPS = {
   },
   colour: ({ hex }, { dispatch }) => void dispatch(colourChosen(readHex(hex))),
   stroke: replayStroke,
+  drag: replayDrag,
   undo: plainly(editor.undo),
   redo: plainly(editor.redo),
   pick: ({ x, y }, { dispatch }) => dispatch(editor.pickColour({ x, y })),
@@ -89,8 +96,9 @@ export const STEPS = {
     return result;
   },
 
-  async reopen(step, { dispatch, editor: current }) {
+  async reopen({ compressed }, { dispatch, editor: current }) {
     if (!(await dispatch(editor.saveDraft())).saved) return { refused: current().saveError };
+    if (compressed) await dispatch(compressTiles);
     let startMs;
     await dispatch(editor.reopenEditor(() => (startMs = performance.now())));
     await dispatch(editor.getEasel()).whenCurrent();
