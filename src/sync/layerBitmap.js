@@ -1,8 +1,7 @@
 // A layer's pixels as one media object: its PNG tiles with their positions. See docs/sync.md.
 import { contentLimits, MAX_CANVAS_SIDE } from '../../rules/canvas';
 import { MAX_MEDIA_BYTES } from '../../rules/sharing';
-import { Refusal, TILE_SIZE, tileKey, tilePosition } from '../engine';
-import { isIntactPng } from './pngCheck';
+import { isWholePng, Refusal, TILE_SIZE, tileKey, tilePosition } from '../engine';
 
 const MAGIC = 0x53444c42; // "SDLB"
 const VERSION = 1;
@@ -80,7 +79,7 @@ export async function unpackBitmap(bytes, addPng) {
   for (const { column, row, start, length } of readEntries(bytes)) {
     // A copy, since Skia on a phone ignores a view's offset.
     const png = bytes.slice(start, start + length);
-    if (!isIntactPng(png)) throw damaged();
+    if (!(await isWholePng(png))) throw damaged();
     const key = tileKey(column, row);
     tiles[key] = await addPng(png, key);
   }

@@ -1,10 +1,12 @@
 // The layer bitmap format: what is packed comes back, and anything else is refused cleanly.
+import { crc32 } from 'node:zlib';
 import fc from 'fast-check';
+import { cappedRuns, outcomeWithinCap } from '../../tests/support/withinCaps';
 import { createEngine, Refusal, TILE_SIZE } from '../engine';
 import { getGraphics } from '../utils/graphics';
 import { packBitmap, unpackBitmap } from './layerBitmap';
 
-const SEEDED = { seed: 5, numRuns: 300 };
+const SEEDED = cappedRuns(5, 300);
 
 const files = new Map();
 let tileCount = 0;
@@ -85,11 +87,28 @@ test('no changed byte ever gives other pixels, or any error but a refusal', asyn
   const isHarmless = async (changes) => {
     const copy = bytes.slice();
     changes.forEach(([at, bits]) => (copy[at] ^= bits));
-    const outcome = await unpackBitmap(copy, keepPng).catch((error) => error);
+    const outcome = await outcomeWithinCap(() => unpackBitmap(copy, keepPng));
     if (outcome instanceof Error) expect(outcome).toBeInstanceOf(Refusal);
     else expect(Object.values(outcome)).toEqual(sound);
   };
   await fc.assert(fc.asyncProperty(flips, isHarmless), SEEDED);
+});
+
+test('a tile with a false header under a true checksum is refused, or is a whole tile', async () => {
+  const sound = await store.encoded(TILES['3,0']);
+  const [chunkAt, fieldsAt, checksumAt] = [12, 16, 29];
+  const isHarmless = async (at, byte) => {
+    const png = edited(sound, (view) => {
+      view.setUint8(at, byte);
+      view.setUint32(checksumAt, crc32(new Uint8Array(view.buffer).subarray(chunkAt, checksumAt)));
+    });
+    const bytes = await packBitmap({ '0,0': 'tile' }, async () => png);
+    const outcome = await outcomeWithinCap(() => unpackBitmap(bytes, store.addEncoded));
+    if (outcome['0,0']) expect(await store.load(outcome['0,0'])).toHaveLength(4 * TILE_SIZE ** 2);
+    else expect(outcome).toBeInstanceOf(Refusal);
+  };
+  const place = fc.integer({ min: fieldsAt, max: checksumAt - 1 });
+  await fc.assert(fc.asyncProperty(place, fc.nat(255), isHarmless), cappedRuns(5, 80));
 });
 
 test('a layer past the size limit is refused without being packed', async () => {

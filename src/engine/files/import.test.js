@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import fs from 'node:fs';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { describeWithSharedData, sharedFile } from '../../../tests/support/sharedData';
+import { cappedRuns, outcomeWithinCap } from '../../../tests/support/withinCaps';
 import { Refusal } from '../Refusal';
 import { imageFromFile } from '../tiles/images';
 import { inspectOpenRaster } from '.';
@@ -191,8 +192,7 @@ describe('before any picture is decoded, it refuses', () => {
 describe('seeded damage', () => {
   const inside = `<stack opacity="0.5">${layer('B', 'x="3"', 'blue.png')}</stack>${layer('A')}`;
   const edits = fc.array(fc.tuple(fc.nat(), fc.nat(255)), { minLength: 1, maxLength: 3 });
-  const limits = { seed: 9, numRuns: 300, timeout: 20_000, endOnFailure: true };
-  const MEMORY_CAP_BYTES = 200 * 2 ** 20;
+  const limits = cappedRuns(9, 300);
 
   function spoil(bytes, changes) {
     const spoiled = bytes.slice();
@@ -202,12 +202,9 @@ describe('seeded damage', () => {
 
   // Null for a refusal. Any other error fails the test.
   async function openWithinCap(bytes) {
-    const before = process.memoryUsage().arrayBuffers;
-    const opened = await openArchive(engine, bytes).catch((error) => {
-      if (!(error instanceof Refusal)) throw error;
-    });
-    expect(process.memoryUsage().arrayBuffers - before).toBeLessThan(MEMORY_CAP_BYTES);
-    return opened?.artwork ?? null;
+    const outcome = await outcomeWithinCap(() => openArchive(engine, bytes));
+    if (!outcome.artwork) expect(outcome).toBeInstanceOf(Refusal);
+    return outcome.artwork ?? null;
   }
 
   test.each([0, 6])('to a zip of level %i gives a refusal or the right picture', (level) => {

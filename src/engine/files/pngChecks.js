@@ -21,6 +21,7 @@ export function pngSize(header) {
 }
 
 export async function isWholePng(bytes) {
+  if (!pngSize(bytes)) return false;
   const view = viewOf(bytes);
   for (let at = PNG_SIGNATURE.length; at + CHUNK_FRAME_BYTES <= bytes.length;) {
     const end = at + CHUNK_FRAME_BYTES + view.getUint32(at);

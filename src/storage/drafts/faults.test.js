@@ -2,6 +2,7 @@
 import fs from 'node:fs';
 import fc from 'fast-check';
 import { breakDisk, countDiskChanges, mendDisk, wipeDisk } from '../../../tests/support/phone/disk';
+import { cappedRuns, outcomeWithinCap } from '../../../tests/support/withinCaps';
 import { deleteDraft, listDrafts, moveDraft, openDraft } from '.';
 import {
   bytesOf,
@@ -211,7 +212,7 @@ describe('damaged files', () => {
         await restart();
 
         expect((await listDrafts(SCOPE)).map(({ id }) => id).sort()).toEqual(['bad', 'good']);
-        const opened = await openDraft(SCOPE, 'bad').catch((error) => error);
+        const opened = await outcomeWithinCap(() => openDraft(SCOPE, 'bad'));
         if (opened instanceof Error) {
           expect(opened.message).toMatch(/damaged|newer version/);
         } else {
@@ -223,6 +224,6 @@ describe('damaged files', () => {
         await deleteDraft(SCOPE, 'bad');
         expect(filesOf('bad')).toEqual([]);
       }),
-      { seed: 7, numRuns: 60 },
+      cappedRuns(7, 60),
     ));
 });

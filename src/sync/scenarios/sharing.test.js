@@ -1,4 +1,5 @@
 // Two friends on one draft: the invitation, the edit lock, and what happens when either ends.
+import { randomUUID } from 'node:crypto';
 import { eventually } from '../../../tests/support/eventually';
 import { setUpWorld } from '../testing/world';
 
@@ -36,6 +37,20 @@ test('an invited friend gets the draft as a shared one', async () => {
   expect(own.status(id)).toMatchObject({ isShared: true, isOwner: true });
   expect(other.status(id)).toMatchObject({ isShared: true, isOwner: false, syncState: 'synced' });
   expect(await other.read(id)).toEqual(await own.read(id));
+});
+
+test("a friend's damaged layer gives the owner a message, and harms nothing", async () => {
+  const { friend, own, id } = await sharedDraft();
+  const before = await own.read(id);
+  const { revision, width, height, layers } = await friend.call('get', `/drafts/${id}`);
+  const bitmapKey = randomUUID();
+  const oneTileOfText = Buffer.from('SDLB\0\x01\0\x01\0\0\0\0\0\0\0\x09not a PNG');
+  await friend.call('put', `/media/${bitmapKey}`, oneTileOfText);
+  const save = { width, height, layers: [{ ...layers[0], bitmapKey }], saveId: randomUUID() };
+  await friend.call('put', `/drafts/${id}`, { ...save, baseRevision: revision });
+  await own.sync();
+  expect(own.state.toast.message).toMatch(/layer on the server is damaged/);
+  expect(await own.read(id)).toEqual(before);
 });
 
 test('only the layers that the owner was shown are shared', async () => {
