@@ -13,7 +13,7 @@ async function runSql(url, sql) {
 async function makeStorage(serverUrl = process.env.TEST_DATABASE_URL) {
   const dataDir = fs.mkdtempSync(path.join(os.tmpdir(), 'social-drawing-test-'));
   const name = `test_${randomBytes(8).toString('hex')}`;
-  const databaseUrl = serverUrl ? new URL(`/${name}`, serverUrl).href : null;
+  const databaseUrl = serverUrl ? Object.assign(new URL(serverUrl), { pathname: name }).href : null;
   if (serverUrl) await runSql(serverUrl, `CREATE DATABASE ${name}`);
   return {
     settings: { dataDir, databaseUrl },
