@@ -159,27 +159,10 @@ function settingProblem(setting, value) {
     : `${setting.label} must be a whole number from ${setting.min} to ${setting.max}`;
 }
 
-/** The first thing wrong with a brush, as `{ field, message }`, or null. Settings may be left out. */
-function brushProblem(brush) {
-  const nameProblem = brushNameProblem(brush?.name);
-  if (nameProblem) return { field: 'name', message: nameProblem };
-  if (!BRUSH_KINDS.includes(brush.kind)) {
-    return { field: 'kind', message: `The kind must be one of ${BRUSH_KINDS.join(', ')}` };
-  }
-  for (const setting of BRUSH_SETTINGS) {
-    const value = brush[setting.key];
-    const message = value === undefined ? null : settingProblem(setting, value);
-    if (message) return { field: setting.key, message };
-  }
-  return null;
-}
-
 module.exports = {
   BRUSH_KINDS,
-  BRUSH_NAME_LENGTH,
   BRUSH_SETTINGS,
   brushNameProblem,
-  brushProblem,
   completeBrush,
   settingProblem,
   settingsOfKind,
