@@ -140,6 +140,8 @@ test('devices add to the palette and the brushes without undoing each other', as
     },
   );
   await artist.ok('PUT', '/brushes/ink', { name: 'Ink', kind: 'felt', grain: 7 });
+  const crayon = await artist.call('PUT', '/brushes/ink', { name: 'Ink', kind: 'crayon' });
+  expect(crayon.body.error).toMatchObject({ code: 'invalid', field: 'kind' });
   await other.ok('DELETE', '/brushes/ink');
   expect((await artist.ok('GET', '/brushes')).items).toMatchObject([{ id: 'ink', grain: 7 }]);
 });
