@@ -35,10 +35,12 @@ function actionOf(brush) {
   return brush.kind === 'felt' || brush.wetEdge ? 'dye' : 'cover';
 }
 
-function planesFor(brush) {
-  return (tile) => {
+function planesFor(brush, alphaLock) {
+  return (tile, pixelsOf) => {
     if (drags(brush)) {
-      tile.colours = copyOfPlane(tile.base);
+      // A smudge that shows in full works on the result itself.
+      const showsInFull = brush.opacity === 100 && !alphaLock;
+      tile.colours = showsInFull ? pixelsOf(tile) : copyOfPlane(tile.base);
       return;
     }
     tile.ink = blankPlane(Uint16Array);
@@ -75,7 +77,7 @@ export const reachOf = (brush) =>
  */
 export function createMedium({ brush, colour: hex, alphaLock, seed, patternSeed, ...layer }) {
   const colour = opaquePixel(hex);
-  const surface = createSurface({ ...layer, prepare: planesFor(brush) });
+  const surface = createSurface({ ...layer, prepare: planesFor(brush, alphaLock) });
   const tip = tipFor(surface, brush, colour, seed, patternSeed);
   const isSwept = tip.sweep && brush.spacing <= WIDEST_SWEPT_SPACING && !brush.scatter;
   const layout = isSwept ? createSweeping(tip) : createStamping(brush, tip, patternSeed);

@@ -14,7 +14,7 @@ function wordsOf(bytes) {
 }
 
 function releaseTile(tile) {
-  for (const name of PLANES) if (tile[name]) releasePlane(tile[name]);
+  for (const name of PLANES) if (tile[name] && tile[name] !== tile.pixels) releasePlane(tile[name]);
   releaseSpans(tile.marked);
   releaseSpans(tile.dirty);
 }
@@ -22,8 +22,8 @@ function releaseTile(tile) {
 const releaseBackups = (backups) => backups.forEach((backup) => backup.release());
 
 /**
- * `prepare(tile)` gives a tile the planes that the brush needs, when it is first painted on. New pixels
- * go into the `results` map.
+ * `prepare(tile, pixelsOf)` gives a tile the planes that the brush needs, when it is first painted on.
+ * New pixels go into the `results` map.
  */
 export function createSurface({
   width,
@@ -42,6 +42,17 @@ export function createSurface({
 
   const baseOf = (column, row) =>
     (bases[row * columns + column] ??= wordsOf(readTile(tileKey(column, row))));
+
+  /** The tile's new pixels, which start as a copy of the layer's. */
+  function pixelsOf(tile) {
+    if (!tile.pixels) {
+      tile.bytes = newPixels();
+      tile.pixels = wordsOf(tile.bytes);
+      if (tile.isClear) tile.pixels.fill(0);
+      else tile.pixels.set(tile.base);
+    }
+    return tile.pixels;
+  }
 
   function createTile(column, row) {
     const base = baseOf(column, row);
@@ -64,8 +75,9 @@ export function createSurface({
       shown: null,
       blurred: null,
       pixels: null,
+      bytes: null,
     };
-    prepare(tile);
+    prepare(tile, pixelsOf);
     scratch.set(row * columns + column, tile);
     return tile;
   }
@@ -143,16 +155,13 @@ export function createSurface({
       }
     },
 
-    /** The tile's new pixels, which start as a copy of the layer's. Asking counts its dirty rows as changed. */
+    /** The tile's new pixels, for shading: asking counts its dirty rows as changed. */
     resultOf(tile) {
-      if (!tile.pixels) {
-        const bytes = newPixels();
-        results.set(tile.key, bytes);
-        tile.pixels = wordsOf(bytes);
-        if (tile.isClear) tile.pixels.fill(0);
-        else tile.pixels.set(tile.base);
+      pixelsOf(tile);
+      if (tile.changedBottom === 0) {
+        changed.push(tile);
+        results.set(tile.key, tile.bytes);
       }
-      if (tile.changedBottom === 0) changed.push(tile);
       tile.changedTop = Math.min(tile.changedTop, tile.dirty.top);
       tile.changedBottom = Math.max(tile.changedBottom, tile.dirty.bottom);
       return tile.pixels;
@@ -160,7 +169,7 @@ export function createSurface({
 
     takeChanges(visit) {
       for (const tile of changed) {
-        visit(tile.key, results.get(tile.key), tile.changedTop, tile.changedBottom);
+        visit(tile.key, tile.bytes, tile.changedTop, tile.changedBottom);
         tile.changedTop = TILE_SIZE;
         tile.changedBottom = 0;
       }

@@ -139,10 +139,7 @@ export function createSmudgeShading(surface, { opacity }, alphaLock) {
   return (tile) => {
     const { base, colours, dirty } = tile;
     const pixels = surface.resultOf(tile);
-    if (share === 256 && !alphaLock) {
-      pixels.set(colours.subarray(dirty.top << 8, dirty.bottom << 8), dirty.top << 8);
-      return;
-    }
+    if (pixels === colours) return;
     for (let row = dirty.top; row < dirty.bottom; row++) {
       const end = (row << 8) + dirty.to[row];
       for (let index = (row << 8) + dirty.from[row]; index < end; index++) {
