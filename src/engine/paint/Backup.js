@@ -38,7 +38,7 @@ export class Backup {
   restore() {
     const { tile, marked } = this;
     copyRows(this, tile, marked.top, marked.bottom);
-    tile.dirty.include(marked);
+    tile.dirty.takeFrom(marked);
   }
 
   release() {

@@ -36,11 +36,30 @@ class Spans {
     if (firstRow >= 0) this.reach(firstRow, lastRow + 1);
   }
 
+  /** Moves the other spans into these. */
+  takeFrom(other) {
+    if (!this.isEmpty()) {
+      this.include(other);
+      other.clear();
+      return;
+    }
+    const { from, to, top, bottom } = this;
+    this.from = other.from;
+    this.to = other.to;
+    this.top = other.top;
+    this.bottom = other.bottom;
+    other.from = from;
+    other.to = to;
+    other.top = top;
+    other.bottom = bottom;
+  }
+
   isEmpty() {
     return this.top >= this.bottom;
   }
 
   clear() {
+    if (this.isEmpty()) return;
     this.from.fill(TILE_SIZE, this.top, this.bottom);
     this.to.fill(0, this.top, this.bottom);
     this.top = TILE_SIZE;

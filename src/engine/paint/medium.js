@@ -44,7 +44,9 @@ function planesFor(brush, alphaLock) {
       return;
     }
     tile.ink = blankPlane(Uint16Array);
+    tile.inkPairs = new Int32Array(tile.ink.buffer);
     tile.shown = blankPlane(shownTypeFor(brush));
+    tile.shownQuads = new Int32Array(tile.shown.buffer);
     if (brush.wetMix) tile.colours = blankPlane(Int32Array);
     if (blurs(brush)) tile.blurred = blankPlane(Int32Array);
   };

@@ -4,20 +4,54 @@ import { levelTable } from './levels';
 import { PLANE_LENGTH } from './planes';
 import { paperTooth, washClouds } from './textures';
 
+const SHORTEST_FILLED_RUN = 24;
+
 const frameMarks = new Int32Array(PLANE_LENGTH);
+// Each run is its first index and its end. The list ends with -1.
+const frameRuns = new Int32Array(PLANE_LENGTH / 4 + 1);
 
 // A finder looks up the level of each dirty pixel. It lists those that changed in `marks`, as
 // `index << 8 | level`, and returns their count. `levelTable` explains the indices.
 
-function findPlain({ ink, shown, dirty }, marks, { table }) {
+/** Goes four pixels at a time. Where `fullRuns` is given, it lists runs of full coat there instead. */
+function findPlain({ inkPairs, shownQuads, dirty }, marks, { table }, fullRuns) {
   const { from, to, bottom } = dirty;
+  const fullQuad = (table[table.length - 1] * 0x01010101) | 0;
   let count = 0;
+  let runCount = 0;
+  let runEnd = -1;
   for (let row = dirty.top; row < bottom; row++) {
-    for (let index = (row << 8) + from[row], end = (row << 8) + to[row]; index < end; index++) {
-      const level = table[ink[index] >> 4];
-      if (level !== shown[index]) marks[count++] = (index << 8) | (shown[index] = level);
+    const end = (row << 6) + ((to[row] + 3) >> 2);
+    for (let quad = (row << 6) + (from[row] >> 2); quad < end; quad++) {
+      const first = inkPairs[quad << 1];
+      const second = inkPairs[(quad << 1) | 1];
+      const levels =
+        (first & second) === -1
+          ? fullQuad
+          : table[(first >> 4) & 4095] |
+            (table[first >>> 20] << 8) |
+            (table[(second >> 4) & 4095] << 16) |
+            (table[second >>> 20] << 24);
+      const changes = levels ^ shownQuads[quad];
+      if (changes === 0) continue;
+      shownQuads[quad] = levels;
+      if (levels === -1 && fullRuns) {
+        if (quad !== runEnd) {
+          fullRuns[runCount] = quad << 2;
+          runCount += 2;
+        }
+        runEnd = quad + 1;
+        fullRuns[runCount - 1] = runEnd << 2;
+        continue;
+      }
+      const mark = quad << 10;
+      if (changes & 0xff) marks[count++] = mark | (levels & 255);
+      if (changes & 0xff00) marks[count++] = mark | 0x100 | ((levels >> 8) & 255);
+      if (changes & 0xff0000) marks[count++] = mark | 0x200 | ((levels >> 16) & 255);
+      if (changes >>> 24) marks[count++] = mark | 0x300 | (levels >>> 24);
     }
   }
+  if (fullRuns) fullRuns[runCount] = -1;
   return count;
 }
 
@@ -53,6 +87,15 @@ function findWashed({ ink, shown, dirty, left, top }, marks, { table, tooth, clo
   return count;
 }
 
+function fillRuns(pixels, runs, pixel) {
+  for (let at = 0; runs[at] >= 0; at += 2) {
+    const end = runs[at + 1];
+    let index = runs[at];
+    if (end - index >= SHORTEST_FILLED_RUN) pixels.fill(pixel, index, end);
+    else while (index < end) pixels[index++] = pixel;
+  }
+}
+
 /** A mixed colour can change where the level does not, so dirty pixels start again from the layer. */
 function startAgain({ base, shown, dirty }, pixels) {
   for (let row = dirty.top; row < dirty.bottom; row++) {
@@ -74,6 +117,10 @@ export function createShading({ surface, brush, colour, action, alphaLock, isSol
   const blend = blendFor(action, alphaLock, colour);
   const marksClear = !alphaLock && action !== 'erase';
   const find = finderFor(brush);
+  // Whether a full coat is one and the same pixel, whatever lies under it.
+  const isCoatEven =
+    find === findPlain && !alphaLock && !brush.wetMix && (action === 'cover' || action === 'erase');
+  const fullRuns = isCoatEven ? frameRuns : null;
   const lookups = {
     table: levelTable(brush, isSolid),
     tooth: find === findPlain ? null : paperTooth(brush.grainSize),
@@ -85,7 +132,9 @@ export function createShading({ surface, brush, colour, action, alphaLock, isSol
     if (!blend || (tile.isClear && !marksClear)) return;
     const { colours } = tile;
     if (colours && tile.pixels) startAgain(tile, surface.resultOf(tile));
-    const count = find(tile, frameMarks, lookups);
+    const count = find(tile, frameMarks, lookups, fullRuns);
+    if (fullRuns?.[0] >= 0)
+      fillRuns(surface.resultOf(tile), fullRuns, action === 'erase' ? 0 : colour);
     if (count > 0)
       blend(surface.resultOf(tile), tile.base, frameMarks, count, colours ?? tile.blurred);
   };

@@ -15,7 +15,7 @@ function wordsOf(bytes) {
 
 function releaseTile(tile) {
   for (const name of PLANES) if (tile[name] && tile[name] !== tile.pixels) releasePlane(tile[name]);
-  releaseSpans(tile.marked);
+  releaseSpans(tile.unfiled);
   releaseSpans(tile.dirty);
 }
 
@@ -60,11 +60,14 @@ export function createSurface({
       key: tileKey(column, row),
       left: column * TILE_SIZE,
       top: row * TILE_SIZE,
+      width: Math.min(TILE_SIZE, width - column * TILE_SIZE),
       base,
       isClear: base === CLEAR,
-      // Painters add to `marked`. It passes into `dirty`, which is what must be shaded again.
-      marked: takeSpans(),
+      // What must be shaded again, and the marks that have yet to be filed under a checkpoint.
       dirty: takeSpans(),
+      unfiled: takeSpans(),
+      // Painters add to this, which is one of those two.
+      marked: null,
       isTouched: false,
       // The rows that have been shaded since the screen last asked.
       changedTop: TILE_SIZE,
@@ -73,6 +76,7 @@ export function createSurface({
       inkPairs: null,
       colours: null,
       shown: null,
+      shownQuads: null,
       blurred: null,
       pixels: null,
       bytes: null,
@@ -84,6 +88,7 @@ export function createSurface({
 
   function openTile(column, row, top, bottom) {
     const tile = scratch.get(row * columns + column) ?? createTile(column, row);
+    tile.marked = checkpoints.length > 0 ? tile.unfiled : tile.dirty;
     if (checkpoints.length > 0) {
       const backups = checkpoints[checkpoints.length - 1];
       let backup = backups.get(tile);
@@ -102,11 +107,11 @@ export function createSurface({
   /** Files the latest marks under the newest checkpoint. */
   function collectMarks() {
     const backups = checkpoints[checkpoints.length - 1];
+    if (!backups) return;
     for (const tile of touched) {
-      if (tile.marked.isEmpty()) continue;
-      tile.dirty.include(tile.marked);
-      backups?.get(tile)?.marked.include(tile.marked);
-      tile.marked.clear();
+      if (tile.unfiled.isEmpty()) continue;
+      tile.dirty.include(tile.unfiled);
+      backups.get(tile).marked.takeFrom(tile.unfiled);
     }
   }
 

@@ -1,5 +1,12 @@
 // The shape that a flat nib sweeps between two dabs: the convex hull of its two rectangles.
-import { cropRows, halfPlane } from './halfPlanes';
+import { FULL_INK } from '../levels';
+import { Rows, cropRows, halfPlane } from './halfPlanes';
+
+const ROW_WORK = 30;
+const EDGE_PIXEL_WORK = 6;
+
+const outer = new Rows();
+const inner = new Rows();
 
 /** The way that a flat tip's wide side runs, and its thin side as a share of that. Y points down. */
 export function nibOf({ angle, thickness }) {
@@ -50,39 +57,57 @@ function sidesOf(from, to, nib) {
   });
 }
 
+/** Sets `rows` to the part of a tile's box that is inside the sides, once they are moved out by `grow`. */
+function cut(rows, tile, box, sides, grow) {
+  rows.setBox(...box);
+  for (const { x, y, inX, inY } of sides)
+    cropRows(rows, tile, halfPlane(x - inX * grow, y - inY * grow, inX, inY));
+}
+
+function measureRun({ ink, left, top }, sides, row, first, end, rise, most) {
+  const y = top + row + 0.5;
+  for (let index = (row << 8) + first; index < (row << 8) + end; index++) {
+    if (ink[index] >= most) continue;
+    const x = left + (index & 255) + 0.5;
+    let least = rise;
+    for (let each = 0; each < sides.length; each++) {
+      const side = sides[each];
+      const depth = (x - side.x) * side.inX + (y - side.y) * side.inY + 0.5;
+      if (depth < least) least = depth;
+    }
+    const value = (least / rise) * most;
+    if (value > ink[index]) ink[index] = value;
+  }
+}
+
 /** Is used as a `RoundShape` is. */
 export class FlatShape {
   constructor(from, to, nib) {
     this.sides = sidesOf(from, to, nib);
     this.edgeWidth = 1;
-    this.narrowest = Math.min(from.radius, to.radius);
   }
 
-  cut(rows, tile, grow) {
-    for (const { x, y, inX, inY } of this.sides)
-      cropRows(rows, tile, halfPlane(x - inX * grow, y - inY * grow, inX, inY));
-  }
-
-  isDeeperThan(depth) {
-    return this.narrowest > depth;
-  }
-
-  measure({ ink, left, top }, runs, count, inkPerPx, inkAtEdge, most) {
+  paint(tile, left, top, right, bottom, rise, most) {
     const { sides } = this;
-    for (let at = 0; at < count; at += 2) {
-      const y = top + (runs[at] >> 8) + 0.5;
-      for (let index = runs[at], end = runs[at + 1]; index < end; index++) {
-        if (ink[index] >= most) continue;
-        const x = left + (index & 255) + 0.5;
-        let least = Infinity;
-        for (let each = 0; each < sides.length; each++) {
-          const side = sides[each];
-          const depth = (x - side.x) * side.inX + (y - side.y) * side.inY;
-          if (depth < least) least = depth;
-        }
-        const value = least * inkPerPx + inkAtEdge;
-        if (value > ink[index]) ink[index] = value < most ? value : most;
+    cut(outer, tile, [left, top, right, bottom], sides, 0.5);
+    cut(inner, tile, [left, top, right, most === FULL_INK ? bottom : top], sides, 0.5 - rise);
+    let work = 0;
+    for (let row = outer.top; row < outer.bottom; row++) {
+      const first = outer.from[row];
+      const end = outer.to[row];
+      if (first >= end) continue;
+      const hasInside = row >= inner.top && row < inner.bottom && inner.from[row] < inner.to[row];
+      const filledFirst = hasInside ? inner.from[row] : end;
+      const filledEnd = hasInside ? inner.to[row] : end;
+      measureRun(tile, sides, row, first, filledFirst, rise, most);
+      if (hasInside) {
+        tile.ink.fill(most, (row << 8) + filledFirst, (row << 8) + filledEnd);
+        measureRun(tile, sides, row, filledEnd, end, rise, most);
       }
+      const filled = filledEnd - filledFirst;
+      work += ROW_WORK + (end - first - filled) * EDGE_PIXEL_WORK + (filled >> 1);
     }
+    tile.marked.include(outer);
+    return work;
   }
 }

@@ -21,13 +21,6 @@ export class Rows {
     this.top = top;
     this.bottom = bottom;
   }
-
-  copy(other) {
-    this.from.set(other.from);
-    this.to.set(other.to);
-    this.top = other.top;
-    this.bottom = other.bottom;
-  }
 }
 
 /** The side of the line through (x, y) that the unit vector (inX, inY) points into. */

@@ -1,9 +1,11 @@
 // The shape that a round tip sweeps between two dabs: both discs and the tangents that join them.
 import { gapBetween } from '../maths';
-import { cropRows, halfPlane } from './halfPlanes';
 
+const ROW_WORK = 30;
+const EDGE_PIXEL_WORK = 6;
 // Below this radius, finding the part that is drawn already costs more than drawing it again.
-const WORTH_CROPPING_RADIUS = 8;
+const WORTH_CROPPING_RADIUS = 4;
+const SHORTEST_FILLED_RUN = 16;
 
 export class RoundShape {
   constructor(first, second) {
@@ -15,35 +17,30 @@ export class RoundShape {
     this.length = isOneDisc ? 0 : gap;
     this.headingX = isOneDisc ? 1 : (second.x - first.x) / gap;
     this.headingY = isOneDisc ? 0 : (second.y - first.y) / gap;
-    // Of the angle at which the sides spread.
-    this.sine = isOneDisc ? 0 : (second.radius - first.radius) / gap;
-    this.cosine = Math.sqrt(1 - this.sine * this.sine);
     // Pixel centres lie this far apart across the line. An edge this wide gives it even weight.
     this.edgeWidth = Math.max(Math.abs(this.headingX), Math.abs(this.headingY));
   }
 
-  /** Leaves out of `rows` what lies behind the first disc's middle, as the segment before drew it. */
-  skipDrawn(rows, tile) {
-    const { from, headingX, headingY } = this;
-    if (!this.length || from.distance === 0 || from.radius <= WORTH_CROPPING_RADIUS) return;
-    const setback = Math.max(0, this.sine / this.cosine) * (from.radius + 1) + 1;
-    const x = from.x - headingX * setback;
-    cropRows(rows, tile, halfPlane(x, from.y - headingY * setback, headingX, headingY));
-  }
-
-  /** Narrows `rows` of a tile to the shape, grown by `grow` pixels. */
-  cut(rows, tile, grow) {
-    const { from, to, headingX, headingY, sine, cosine } = this;
-    const { from: firsts, to: ends, top, bottom } = rows;
+  /**
+   * Raises a tile's ink, from nothing just outside the shape to `most` over `rise` pixels. Each row is
+   * measured inwards from both ends, and what lies between is filled. Returns the work done.
+   */
+  paint(tile, left, top, right, bottom, rise, most) {
+    const { from, to, length, headingX, headingY } = this;
+    const { ink, marked } = tile;
+    const { from: markedFrom, to: markedTo } = marked;
+    const { sqrt } = Math;
     // Measured so that pixel centres are whole numbers.
     const fromX = from.x - tile.left - 0.5;
     const fromY = from.y - tile.top - 0.5;
     const toX = to.x - tile.left - 0.5;
     const toY = to.y - tile.top - 0.5;
-    const fromReach = from.radius + grow;
-    const toReach = to.radius + grow;
-    const fromSquare = fromReach * fromReach;
-    const toSquare = toReach * toReach;
+    const fromReach = from.radius + this.edgeWidth / 2;
+    const toReach = to.radius + this.edgeWidth / 2;
+    // Of the angle at which the sides spread.
+    const sine = length ? (toReach - fromReach) / length : 0;
+    const cosine = sqrt(1 - sine * sine);
+    const spread = sine / cosine;
 
     const leftOutX = -sine * headingX + cosine * headingY;
     const leftOutY = -sine * headingY - cosine * headingX;
@@ -57,21 +54,30 @@ export class RoundShape {
     const rightY = fromY + rightOutY * fromReach;
     const rightEndY = toY + rightOutY * toReach;
     const rightSlope = (toX + rightOutX * toReach - rightX) / (rightEndY - rightY);
-    const { sqrt } = Math;
+
+    // Further back than this the shape is only the first disc, which the segment before has drawn.
+    const isCropped = length > 0 && from.distance > 0 && from.radius > WORTH_CROPPING_RADIUS;
+    const setback = isCropped ? Math.max(0, spread) * (fromReach + 1) + 1 : 1e4;
+    const columnsPerAlong = 1 / (headingX || 1e-9);
+
+    const inkPerPx = most / rise;
+    const shortestFilled = SHORTEST_FILLED_RUN;
+    let firstRow = bottom;
+    let lastRow = top;
+    let measured = 0;
+    let filled = 0;
 
     for (let row = top; row < bottom; row++) {
-      const first = firsts[row];
-      const end = ends[row];
-      if (first >= end) continue;
+      const down = row - fromY;
       let low = 1e9;
       let high = -1e9;
-      const fromRoom = fromSquare - (row - fromY) * (row - fromY);
+      const fromRoom = fromReach * fromReach - down * down;
       if (fromRoom > 0) {
         const half = sqrt(fromRoom);
         low = fromX - half;
         high = fromX + half;
       }
-      const toRoom = toSquare - (row - toY) * (row - toY);
+      const toRoom = toReach * toReach - (row - toY) * (row - toY);
       if (toRoom > 0) {
         const half = sqrt(toRoom);
         if (toX - half < low) low = toX - half;
@@ -87,50 +93,56 @@ export class RoundShape {
         if (x < low) low = x;
         if (x > high) high = x;
       }
-      // Counting down from the end rounds up.
-      if (low > first) firsts[row] = low < end ? end - ((end - low) | 0) : end;
-      if (high < end) ends[row] = high > first ? end - ((end - high) | 0) : first;
-    }
-  }
+      const back = fromX - (setback + down * headingY) * columnsPerAlong;
+      if (headingX < 0) high = back < high ? back : high;
+      else low = back > low ? back : low;
+      if (low >= right || high <= left || low >= high) continue;
 
-  /** Whether anything is left of both ends when the shape shrinks by `depth`. */
-  isDeeperThan(depth) {
-    return Math.min(this.from.radius, this.to.radius) > depth;
-  }
+      // Counting down from the right rounds up.
+      const first = low > left ? right - ((right - low) | 0) : left;
+      const end = high < right ? right - ((right - high) | 0) : right;
+      if (first >= end) continue;
+      if (first < markedFrom[row]) markedFrom[row] = first;
+      if (end > markedTo[row]) markedTo[row] = end;
+      if (row < firstRow) firstRow = row;
+      lastRow = row;
 
-  /** Raises the ink of `count` runs, each a first index and an end, by their depth inside the shape. */
-  measure(tile, runs, count, inkPerPx, inkAtEdge, most) {
-    const { from, length, headingX, headingY, sine } = this;
-    const { ink } = tile;
-    const fromX = from.x - tile.left - 0.5;
-    const fromY = from.y - tile.top - 0.5;
-    const spread = sine / this.cosine;
-    const inkAtStart = inkAtEdge + from.radius * inkPerPx;
-    const inkPerAlong = sine * inkPerPx;
-    const inkPerAcross = this.cosine * inkPerPx;
-    const inkAtEnd = inkAtStart + length * inkPerAlong;
-    const { sqrt } = Math;
-
-    for (let at = 0; at < count; at += 2) {
-      const end = runs[at + 1];
-      let index = runs[at];
-      const x = (index & 255) - fromX;
-      const y = (index >> 8) - fromY;
-      let along = x * headingX + y * headingY;
-      let across = y * headingX - x * headingY;
-      for (; index < end; index++, along += headingX, across -= headingY) {
-        const old = ink[index];
-        if (old >= most) continue;
+      const start = row << 8;
+      let column = first;
+      let stop = end;
+      let step = 1;
+      while (column !== stop) {
+        const along = (column - fromX) * headingX + down * headingY;
+        const across = down * headingX - (column - fromX) * headingY;
         const aside = across < 0 ? -across : across;
         const deepest = along + aside * spread;
-        const value =
+        const depth =
           deepest <= 0
-            ? inkAtStart - inkPerPx * sqrt(along * along + across * across)
+            ? fromReach - sqrt(along * along + across * across)
             : deepest >= length
-              ? inkAtEnd - inkPerPx * sqrt((along - length) * (along - length) + across * across)
-              : inkAtStart + inkPerAlong * along - inkPerAcross * aside;
-        if (value > old) ink[index] = value < most ? value : most;
+              ? toReach - sqrt((along - length) * (along - length) + across * across)
+              : fromReach + sine * along - cosine * aside;
+        measured++;
+        if (depth < rise) {
+          const value = (depth * inkPerPx) | 0;
+          if (value > ink[start + column]) ink[start + column] = value;
+          column += step;
+        } else if (step > 0) {
+          stop = column - 1;
+          column = end - 1;
+          step = -1;
+        } else {
+          const fillEnd = start + column + 1;
+          let index = start + stop + 1;
+          filled += fillEnd - index;
+          if (most === 0xffff && fillEnd - index >= shortestFilled) ink.fill(most, index, fillEnd);
+          else for (; index < fillEnd; index++) if (ink[index] < most) ink[index] = most;
+          break;
+        }
       }
     }
+    if (firstRow > lastRow) return 0;
+    marked.reach(firstRow, lastRow + 1);
+    return (lastRow - firstRow) * ROW_WORK + measured * EDGE_PIXEL_WORK + (filled >> 1);
   }
 }

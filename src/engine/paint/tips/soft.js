@@ -14,8 +14,7 @@ const ROUND_NIB = { x: 1, y: 0, thickness: 1 };
 
 /** Returns the work done. */
 function paintDab(tile, left, top, right, bottom, { dab, nib, profile, peak }) {
-  const { marked } = tile;
-  const inkPairs = (tile.inkPairs ??= new Int32Array(tile.ink.buffer));
+  const { inkPairs, marked } = tile;
   const { from: markedFrom, to: markedTo } = marked;
   const x = dab.x - tile.left - 0.5;
   const y = dab.y - tile.top - 0.5;
@@ -45,8 +44,7 @@ function paintDab(tile, left, top, right, bottom, { dab, nib, profile, peak }) {
     const end = ((middle + half >= right ? right : (middle + half + 1) | 0) + 1) & ~1;
     if (first >= end) continue;
     if (first < markedFrom[row]) markedFrom[row] = first;
-    const markedEnd = end < right ? end : right;
-    if (markedEnd > markedTo[row]) markedTo[row] = markedEnd;
+    if (end > markedTo[row]) markedTo[row] = end;
     area += end - first;
 
     // The squared distance is a parabola along a row, so two additions step it from pixel to pixel.
@@ -66,6 +64,10 @@ function paintDab(tile, left, top, right, bottom, { dab, nib, profile, peak }) {
       square = (second + slope + curvature) | 0;
       slope = (slope + twoCurvatures) | 0;
     }
+  }
+  // A canvas of odd width ends in the middle of a pair.
+  if (right === tile.width && right & 1) {
+    for (let row = top; row < bottom; row++) tile.ink[(row << 8) + right] = 0;
   }
   if (area > 0) marked.reach(top, bottom);
   return area + ROW_WORK * (bottom - top);
