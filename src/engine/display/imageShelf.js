@@ -13,11 +13,14 @@ export function createImageShelf({ graphics, tiles }, onChanged) {
   const blank = new TileImage(graphics).patch(new Uint8Array(TILE_BYTES));
   const entries = new Map(); // source → { image, uses }
   const patched = new Map(); // source → its place, least recently painted first
+  let newest = null;
 
   const imageOf = (source) => entries.get(source)?.image;
   const pixelsOf = (source) => source.pixels ?? tiles.peek(source);
 
   function notePatched(source, place) {
+    if (source === newest && patched.has(source)) return;
+    newest = source;
     patched.delete(source);
     patched.set(source, place);
     if (patched.size <= MOST_PATCHED_TILES) return;

@@ -22,7 +22,9 @@ export function createRefresher(core, { mosaic, onChange, onError }) {
 
   const loadAll = (ids) =>
     Promise.all(
-      ids.filter((id) => id && !tiles.peek(id)).map((id) => tiles.load(id, { forPainting: true })),
+      ids
+        .filter((id) => id && !tiles.peek(id))
+        .map((id) => tiles.load(id, { forPainting: true }).then(tiles.giveBack)),
     );
 
   const holdingScene = (held, work) =>

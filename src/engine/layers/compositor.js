@@ -52,16 +52,18 @@ export function createCompositor({ graphics, tiles, workbench }) {
     });
   }
 
-  // Loads a recipe's tiles, and gives a function that draws them at a canvas's origin.
+  // Loads a recipe's tiles, and gives a function that draws them, once, at a canvas's origin.
   async function prepare(recipe) {
     const ids = sourcesOf(recipe);
     const loaded = await Promise.all(ids.map((id) => tiles.load(id)));
-    return (canvas) =>
+    return (canvas) => {
       draw(canvas, recipe, (id, paint) =>
         using(imageFromPixels(graphics, loaded[ids.indexOf(id)]), (image) =>
           canvas.drawImage(image, 0, 0, paint),
         ),
       );
+      loaded.splice(0).forEach(tiles.giveBack);
+    };
   }
 
   return {

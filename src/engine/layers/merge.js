@@ -2,7 +2,7 @@
 import { TILE_BYTES, tileRect } from '../tiles/grid';
 import { differs } from '../tiles/pixelScan';
 import { canvasRect, overlaps } from '../tiles/rects';
-import { layOver } from './kernels';
+import { layOver } from '../kernels';
 import { bareLayer } from './layer';
 import { plainSourceOf, recipeAt, shownGroups } from './recipe';
 

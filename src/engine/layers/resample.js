@@ -5,7 +5,7 @@ import { TILE_SIZE, keysInRect, tileRect } from '../tiles/grid';
 import { imageFromPixels, newSurface, using } from '../tiles/images';
 import { encloses, inflate, intersection, roundOut } from '../tiles/rects';
 import { drawTile, makeTiles } from './content';
-import { sampleCubic } from './kernels';
+import { sampleCubic } from '../kernels';
 import { concatMatrix, invert, isLossless, mapPoint, mapRect, transformMatrix } from './placement';
 
 const FILTER_REACH = 2;

@@ -25,9 +25,12 @@ function effectiveBrush(partial) {
   return brush;
 }
 
-function copyOf(state) {
+/** `spareCarry`, if there is one, is written over. A typed array is slow to make. */
+function copyOf(state, spareCarry) {
   const copy = { ...state };
-  if (state.carry) copy.carry = state.carry.slice();
+  if (!state.carry) return copy;
+  copy.carry = spareCarry ?? new Float64Array(state.carry.length);
+  copy.carry.set(state.carry);
   return copy;
 }
 
@@ -47,6 +50,7 @@ export function createStroke({ brush: settings, pointer, seed = 0, ...options })
 
   let medium = null;
   let state = null;
+  let tailState = null;
   let nextPoint = 0;
   let strokeLength = Infinity;
   let heldUntilMs;
@@ -111,7 +115,7 @@ export function createStroke({ brush: settings, pointer, seed = 0, ...options })
     const isUnderBrush = isTailSketched && pen.radius >= Math.max(WIDE_RADIUS, gap);
     if (isUnderBrush && pen.radius > medium.widestSketch) return;
 
-    const tailState = copyOf(state);
+    tailState = copyOf(state, tailState?.carry);
     tailState.isSketch = isTailSketched;
     surface.addCheckpoint();
     hasTail = true;

@@ -2,19 +2,21 @@
 import { TILE_BYTES } from './grid';
 
 export function createPixelPool() {
-  const lent = new WeakSet();
+  const readerCounts = new WeakMap();
   const retired = [];
   const spare = [];
 
   return {
-    // Bytes that someone may go on reading are never reused.
+    // Bytes that someone may go on reading are not reused, unless they are given back first.
     lend(pixels) {
-      lent.add(pixels);
+      readerCounts.set(pixels, (readerCounts.get(pixels) ?? 0) + 1);
       return pixels;
     },
 
+    giveBack: (pixels) => void readerCounts.set(pixels, readerCounts.get(pixels) - 1),
+
     retire(pixels) {
-      if (!lent.has(pixels)) retired.push(pixels);
+      if (!readerCounts.get(pixels)) retired.push(pixels);
     },
 
     keepAtMost(count) {

@@ -1,4 +1,5 @@
 // A tile as a PNG and back. Every premultiplied value survives the trip.
+import { pixelsOfImage } from '../kernels';
 import { Refusal } from '../Refusal';
 import { TILE_BYTES, TILE_SIZE } from './grid';
 import { imageFromFile, imageFromPixels, pngBytes, using } from './images';
@@ -17,7 +18,9 @@ export function createTileCodec(graphics, workbench) {
     if (!image) throw damaged();
     return using(image, () => {
       if (image.width() !== TILE_SIZE || image.height() !== TILE_SIZE) throw damaged();
-      return workbench.pixels((canvas) => canvas.drawImage(image, 0, 0));
+      const pixels = pixelsOfImage({ graphics, workbench }, image);
+      if (!pixels) throw damaged();
+      return pixels;
     });
   }
 

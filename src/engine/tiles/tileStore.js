@@ -27,7 +27,7 @@ export function createTileStore({ codec, files, budgetBytes }) {
     trimPool();
   }
 
-  // The bytes are good until the next stroke begins. Those from `load` are good for ever.
+  // The bytes are good until the next stroke begins. Those from `load` are good until `giveBack`.
   function peek(id) {
     const pixels = resident.get(id);
     if (pixels) {
@@ -121,6 +121,7 @@ export function createTileStore({ codec, files, budgetBytes }) {
     retain,
     release,
     spill,
+    giveBack: pool.giveBack,
     pixelSupply: pool.supply,
     liveIds: () => new Set([...uses.keys(), ...unclaimed]),
     isWritten: (id) => !unwritten.has(id),

@@ -34,6 +34,16 @@ test('bytes that were loaded stay as they are', async () => {
   expect(isReusedBy(tiles.pixelSupply())).toBe(false);
 });
 
+test('bytes are reused once every reader has given them back', async () => {
+  for (const readerCount of [1, 2]) {
+    const { tiles, holder, isReusedBy } = openStore();
+    const loads = Array.from({ length: readerCount }, () => tiles.load(holder[0]));
+    tiles.giveBack((await Promise.all(loads))[0]);
+    tiles.release(holder);
+    expect(isReusedBy(tiles.pixelSupply())).toBe(readerCount === 1);
+  }
+});
+
 test('bytes that are being written stay as they are', async () => {
   let finishWrite;
   const { tiles, holder, isReusedBy } = openStore(

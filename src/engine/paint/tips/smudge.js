@@ -35,9 +35,12 @@ function spreadLanes(carry, middle, halfWidth, length) {
 
 /** After the stroke doubles back, its left is its right. */
 function mirrorLanes(carry) {
-  const old = carry.slice();
-  for (let lane = 0; lane < carry.length; lane += LANE) {
-    carry.set(old.subarray(lane, lane + LANE), carry.length - LANE - lane);
+  for (let lane = 0, other = carry.length - LANE; lane < other; lane += LANE, other -= LANE) {
+    for (let at = 0; at < LANE; at++) {
+      const value = carry[lane + at];
+      carry[lane + at] = carry[other + at];
+      carry[other + at] = value;
+    }
   }
 }
 

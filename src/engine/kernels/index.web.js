@@ -1,8 +1,8 @@
 // The browser's twin of index.js. With a JIT these loops are several times faster than CanvasKit.
-import { TILE_BYTES, TILE_SIZE } from '../../tiles/grid';
-import { readPixels } from '../../tiles/images';
-import { canvasRect } from '../../tiles/rects';
-import { invert } from '../placement';
+import { TILE_BYTES, TILE_SIZE } from '../tiles/grid';
+import { readPixels } from '../tiles/images';
+import { canvasRect } from '../tiles/rects';
+import { invert } from '../layers/placement';
 
 const PHASES = 1024;
 
@@ -92,3 +92,7 @@ export function layOver(core, lower, upper) {
   }
   return tile;
 }
+
+// Null where the image's file is damaged.
+export const pixelsOfImage = ({ graphics }, image) =>
+  readPixels(graphics, image, canvasRect({ width: TILE_SIZE, height: TILE_SIZE }));

@@ -1,12 +1,12 @@
 // The phone's sums, run by Skia, and the browser's loops give the same pixels.
 import fc from 'fast-check';
-import { getGraphics } from '../../../utils/graphics';
-import { TILE_BYTES } from '../../tiles/grid';
-import { imageFromPixels, newSurface, using } from '../../tiles/images';
-import { differs, isBlank } from '../../tiles/pixelScan';
-import { createWorkbench } from '../../tiles/workbench';
-import { createCompositor } from '../compositor';
-import { UNMOVED, transformMatrix } from '../placement';
+import { getGraphics } from '../../utils/graphics';
+import { TILE_BYTES } from '../tiles/grid';
+import { imageFromFile, imageFromPixels, newSurface, pngBytes, using } from '../tiles/images';
+import { differs, isBlank } from '../tiles/pixelScan';
+import { createWorkbench } from '../tiles/workbench';
+import { createCompositor } from '../layers/compositor';
+import { UNMOVED, transformMatrix } from '../layers/placement';
 import * as phone from './index';
 import * as browser from './index.web';
 
@@ -65,4 +65,14 @@ test('any turn and scale is sampled alike', () => {
     };
     fc.assert(fc.property(change, agree), SEEDED);
   });
+});
+
+test.each([
+  ['phone', phone],
+  ['browser', browser],
+])('the %s reads back from a PNG exactly what went into it', (_, { pixelsOfImage }) => {
+  const pixels = noise(5);
+  const png = using(imageFromPixels(graphics, pixels), (image) => pngBytes(graphics, image));
+  const back = using(imageFromFile(graphics, png), (image) => pixelsOfImage(core, image));
+  expect(differs(back, pixels, 0)).toBe(false);
 });

@@ -1,6 +1,6 @@
-// Two sums over a tile's pixels, on a phone: Skia's pixels are cheap there, and JavaScript's are dear.
-import { imageFromPixels, using } from '../../tiles/images';
-import { concatMatrix } from '../placement';
+// Work on all of a tile's pixels, on a phone: Skia's pixels are cheap there, and JavaScript's are dear.
+import { imageFromPixels, using } from '../tiles/images';
+import { concatMatrix } from '../layers/placement';
 
 // Catmull-Rom keeps line art crisp, where a linear filter would blur it. With B exactly 0, Skia
 // copies the pixels unscaled whenever their size would change by less than one.
@@ -50,3 +50,7 @@ export function layOver({ graphics, workbench }, lower, upper) {
     [paint, shader, ...children].forEach((resource) => resource.dispose());
   }
 }
+
+/** The pixels of a tile-sized image. Reading the image itself would open a graphics context. */
+export const pixelsOfImage = ({ workbench }, image) =>
+  workbench.pixels((canvas) => canvas.drawImage(image, 0, 0));
