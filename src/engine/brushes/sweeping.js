@@ -1,6 +1,8 @@
 // Lays a path out as the fewest straight segments that stay within a fraction of a pixel of it.
 
 const TOLERANCE_PX = 0.08;
+// Smudge and blur draw no outline that could show a corner.
+const EDGELESS_TOLERANCE_PX = 0.4;
 const TOLERANCE_PER_RADIUS = 0.003;
 // An error in a dab's amount counts as this many pixels.
 const AMOUNT_PX = 2;
@@ -10,11 +12,11 @@ const MOST_SKIPPED_DABS = 32;
 const SKETCH_TOLERANCE_PX = 1.5;
 
 /** Whether a segment passes close to every skipped dab, at the right moment and with its radius. */
-function fits({ anchor: from, skipped, isSketch }, to) {
+function fits({ anchor: from, skipped, isSketch }, to, tolerancePx) {
   const length = to.distance - from.distance;
   if (length > LONGEST_SEGMENT_PX && !isSketch) return false;
   const tolerance =
-    (isSketch ? SKETCH_TOLERANCE_PX : TOLERANCE_PX) + TOLERANCE_PER_RADIUS * to.radius;
+    (isSketch ? SKETCH_TOLERANCE_PX : tolerancePx) + TOLERANCE_PER_RADIUS * to.radius;
   for (let link = skipped; link; link = link.earlier) {
     const { dab } = link;
     const t = length > 0 ? (dab.distance - from.distance) / length : 0;
@@ -32,6 +34,8 @@ function fits({ anchor: from, skipped, isSketch }, to) {
  * form a linked list, newest first, so that a shallow copy of the state is a full one.
  */
 export function createSweeping(painter) {
+  const tolerancePx = painter.hasNoEdge ? EDGELESS_TOLERANCE_PX : TOLERANCE_PX;
+
   function flush(state) {
     const { dab } = state.skipped;
     painter.sweep(state, state.anchor, dab);
@@ -45,7 +49,8 @@ export function createSweeping(painter) {
     follow(state, dab) {
       state.anchor ??= dab;
       const { skipped } = state;
-      if (skipped && (skipped.count >= MOST_SKIPPED_DABS || !fits(state, dab))) flush(state);
+      if (skipped && (skipped.count >= MOST_SKIPPED_DABS || !fits(state, dab, tolerancePx)))
+        flush(state);
       state.skipped = { dab, earlier: state.skipped, count: (state.skipped?.count ?? 0) + 1 };
     },
 

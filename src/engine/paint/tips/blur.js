@@ -57,5 +57,5 @@ export function createBlurrer(surface, brush) {
     };
   }
 
-  return { begin, widestSketch: 0, capShare: 1, tightestTurn: 0.55, pixelWork: 4 };
+  return { begin, hasNoEdge: true, capShare: 1, tightestTurn: 0.55, pixelWork: 4 };
 }

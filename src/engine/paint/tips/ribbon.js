@@ -3,6 +3,7 @@
 import { gapBetween } from '../maths';
 import { walkPiece } from './runs';
 
+const FULL_TURN = 2 * Math.PI;
 const LARGEST_PIVOT = (10 * Math.PI) / 180;
 const SHARPEST_BEND = (80 * Math.PI) / 180;
 // A step shorter than this share of the radius is too short to show which way the stroke is heading.
@@ -23,9 +24,10 @@ const EASTWARDS = headingAt(0);
  * The painter also gives its `pixelWork`, the `capShare` of the radius that its ends stick out, and its
  * `tightestTurn`: the radians that it may turn within about half a radius before the ribbon is ended
  * and begun again. A ribbon folds over on the inside of a turn that is tighter than its own width.
+ * One that `hasNoEdge` only changes paint that is there, so its end can wait until the pen slows.
  */
 export function createRibbon(surface, painter) {
-  const { capShare, tightestTurn = Infinity, widestSketch } = painter;
+  const { capShare, tightestTurn = Infinity, hasNoEdge } = painter;
 
   function paint(state, from, to, heading, cap = 0, kind = null) {
     const entry = cap ? heading : state.heading;
@@ -39,19 +41,14 @@ export function createRibbon(surface, painter) {
   function turnTo(state, dab, heading) {
     if (!state.heading) return paint(state, dab, dab, heading, -capShare);
     const { angle } = state.heading;
-    const bend = Math.atan2(Math.sin(heading.angle - angle), Math.cos(heading.angle - angle));
+    const turn = heading.angle - angle;
+    const bend = turn - FULL_TURN * Math.round(turn / FULL_TURN);
     state.winding += bend;
     if (Math.abs(bend) > SHARPEST_BEND || Math.abs(state.winding) > tightestTurn) {
       state.winding = 0;
       paint(state, dab, dab, state.heading, capShare);
-      return paint(
-        state,
-        dab,
-        dab,
-        heading,
-        -capShare,
-        Math.abs(bend) > Math.PI / 2 ? 'reversed' : null,
-      );
+      const kind = Math.abs(bend) > Math.PI / 2 ? 'reversed' : null;
+      return paint(state, dab, dab, heading, -capShare, kind);
     }
     const pivots = Math.ceil(Math.abs(bend) / LARGEST_PIVOT);
     for (let pivot = 1; pivot < pivots; pivot++) {
@@ -67,7 +64,8 @@ export function createRibbon(surface, painter) {
 
   return {
     closestSpacing: 0.15,
-    widestSketch,
+    hasNoEdge,
+    widestSketch: hasNoEdge ? 0 : painter.widestSketch,
 
     sweep(state, start, to) {
       const from = (state.tip ??= start);
@@ -86,7 +84,7 @@ export function createRibbon(surface, painter) {
     /** Rounds off the end. A stroke that never moved gets both of its ends. */
     finish(state) {
       const { tip } = state;
-      if (!tip) return;
+      if (!tip || (hasNoEdge && state.isSketch)) return;
       if (state.heading) paint(state, tip, tip, state.heading, capShare);
       else paintEnds(state, tip, null);
     },

@@ -133,7 +133,7 @@ export function createSmudger(brush) {
     return (tile, run) => smudgeRun(tile.colours, run, state, middle, profile, firmness, pickUp);
   }
 
-  return { begin, widestSketch: 0, capShare: 0.85, tightestTurn: 0.55, pixelWork: 6 };
+  return { begin, hasNoEdge: true, capShare: 0.85, tightestTurn: 0.55, pixelWork: 6 };
 }
 
 /** Returns `shade(tile)`, which shows the smudged colours up to the brush's opacity. */
