@@ -13,8 +13,11 @@ const frameRuns = new Int32Array(PLANE_LENGTH / 4 + 1);
 // A finder looks up the level of each dirty pixel. It lists those that changed in `marks`, as
 // `index << 8 | level`, and returns their count. `levelTable` explains the indices.
 
-/** Goes four pixels at a time. Where `fullRuns` is given, it lists runs of full coat there instead. */
-function findPlain({ inkPairs, shownQuads, dirty }, marks, { table }, fullRuns) {
+/**
+ * Goes four pixels at a time, on smooth paper or with its `toothQuads`. Where `fullRuns` is given, it
+ * lists runs of full coat there instead.
+ */
+function findLevels({ inkPairs, shownQuads, dirty }, marks, { table, toothQuads }, fullRuns) {
   const { from, to, bottom } = dirty;
   const fullQuad = (table[table.length - 1] * 0x01010101) | 0;
   let count = 0;
@@ -25,13 +28,21 @@ function findPlain({ inkPairs, shownQuads, dirty }, marks, { table }, fullRuns) 
     for (let quad = (row << 6) + (from[row] >> 2); quad < end; quad++) {
       const first = inkPairs[quad << 1];
       const second = inkPairs[(quad << 1) | 1];
-      const levels =
-        (first & second) === -1
-          ? fullQuad
-          : table[(first >> 4) & 4095] |
-            (table[first >>> 20] << 8) |
-            (table[(second >> 4) & 4095] << 16) |
-            (table[second >>> 20] << 24);
+      let levels = fullQuad;
+      if (toothQuads) {
+        const tooth = toothQuads[quad];
+        levels =
+          table[((first >> 2) & 0x3fe0) | ((tooth >> 3) & 31)] |
+          (table[((first >> 18) & 0x3fe0) | ((tooth >> 11) & 31)] << 8) |
+          (table[((second >> 2) & 0x3fe0) | ((tooth >> 19) & 31)] << 16) |
+          (table[((second >> 18) & 0x3fe0) | (tooth >>> 27)] << 24);
+      } else if ((first & second) !== -1) {
+        levels =
+          table[(first >> 4) & 4095] |
+          (table[first >>> 20] << 8) |
+          (table[(second >> 4) & 4095] << 16) |
+          (table[second >>> 20] << 24);
+      }
       const changes = levels ^ shownQuads[quad];
       if (changes === 0) continue;
       shownQuads[quad] = levels;
@@ -52,18 +63,6 @@ function findPlain({ inkPairs, shownQuads, dirty }, marks, { table }, fullRuns) 
     }
   }
   if (fullRuns) fullRuns[runCount] = -1;
-  return count;
-}
-
-function findGrained({ ink, shown, dirty }, marks, { table, tooth }) {
-  const { from, to, bottom } = dirty;
-  let count = 0;
-  for (let row = dirty.top; row < bottom; row++) {
-    for (let index = (row << 8) + from[row], end = (row << 8) + to[row]; index < end; index++) {
-      const level = table[((ink[index] >> 7) << 5) | (tooth[index] >> 3)];
-      if (level !== shown[index]) marks[count++] = (index << 8) | (shown[index] = level);
-    }
-  }
   return count;
 }
 
@@ -107,23 +106,28 @@ function startAgain({ base, shown, dirty }, pixels) {
   }
 }
 
-const finderFor = (brush) => (brush.grain ? findGrained : brush.wetEdge ? findWashed : findPlain);
+const isWash = (brush) => brush.wetEdge > 0 && !brush.grain;
 
 /** The type of a tile's `shown` plane. */
-export const shownTypeFor = (brush) => (finderFor(brush) === findWashed ? Uint16Array : Uint8Array);
+export const shownTypeFor = (brush) => (isWash(brush) ? Uint16Array : Uint8Array);
 
 /** Returns `shade(tile)`. A tile's `colours` or `blurred` plane, if it has one, replaces the colour. */
 export function createShading({ surface, brush, colour, action, alphaLock, isSolid, patternSeed }) {
   const blend = blendFor(action, alphaLock, colour);
   const marksClear = !alphaLock && action !== 'erase';
-  const find = finderFor(brush);
+  const find = isWash(brush) ? findWashed : findLevels;
+  const tooth = brush.grain || brush.wetEdge ? paperTooth(brush.grainSize) : null;
   // Whether a full coat is one and the same pixel, whatever lies under it.
   const isCoatEven =
-    find === findPlain && !alphaLock && !brush.wetMix && (action === 'cover' || action === 'erase');
+    find === findLevels &&
+    !alphaLock &&
+    !brush.wetMix &&
+    (action === 'cover' || action === 'erase');
   const fullRuns = isCoatEven ? frameRuns : null;
   const lookups = {
     table: levelTable(brush, isSolid),
-    tooth: find === findPlain ? null : paperTooth(brush.grainSize),
+    tooth,
+    toothQuads: tooth && new Int32Array(tooth.buffer),
     clouds: find === findWashed ? washClouds() : null,
     offset: patternSeed,
   };

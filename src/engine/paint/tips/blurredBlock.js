@@ -107,6 +107,7 @@ function interpolateChannels(target, start, cell, side) {
   const [reds, greens, blues, alphas] = CHANNELS;
   const step = 16 / cell;
   const origin = 16 * MARGIN_CELLS - 8 + step / 2;
+  const perCell = 1 / cell;
   const toLevel = 1 / (cell * cell * 16 * 16);
   for (let row = 0; row < BLOCK; row++) {
     const down = origin + row * step;
@@ -124,7 +125,12 @@ function interpolateChannels(target, start, cell, side) {
       const greenRise = greens[at] * above + greens[at + side] * below - green;
       const blueRise = blues[at] * above + blues[at + side] * below - blue;
       const alphaRise = alphas[at] * above + alphas[at + side] * below - alpha;
-      for (; right < 1 && index < end; right += 1 / cell) {
+      const varies = redRise | greenRise | blueRise | alphaRise;
+      for (const first = index; right < 1 && index < end; right += perCell) {
+        if (!varies && index > first) {
+          target[index++] = target[first];
+          continue;
+        }
         const exact = alpha + alphaRise * right;
         const level = (exact * toLevel + 0.5) | 0;
         const fit = exact && 255 / exact;
