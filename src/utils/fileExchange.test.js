@@ -82,10 +82,13 @@ test('a cancelled pick and denied access give no photo', async () => {
   expect(launchImageLibraryAsync).toHaveBeenCalledTimes(1);
 });
 
-test('a picked file is read only within the limit, and its copy goes', async () => {
-  getDocumentAsync.mockImplementation(async () => ({ assets: [{ uri: cached('ab'), name: 'n' }] }));
-  expect(await pickFile({ maxBytes: 2 })).toEqual({ name: 'n', bytes: Uint8Array.of(97, 98) });
-  expect(await pickFile({ maxBytes: 1 })).toEqual({ tooLarge: true });
+test('a picked file is read in pieces, and its copy goes when it is closed', async () => {
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: cached('abcd'), name: 'n' }] });
+  const file = await pickFile();
+  expect(file).toMatchObject({ name: 'n', size: 4 });
+  expect(await file.read(3, 2)).toEqual(Uint8Array.of(100));
+  expect(await file.read(1, 2)).toEqual(Uint8Array.of(98, 99));
+  file.close();
   expect(fs.readdirSync(cacheFolder)).toEqual([]);
 });
 

@@ -1,17 +1,24 @@
 // Asks for a file through the phone's document picker.
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 
-/** Resolves to `{ name, bytes }`, `{ tooLarge }` or `{ cancelled }`. */
-export async function pickFile({ maxBytes }) {
+/** Resolves to `{ name, size, read(start, length), close() }`, or `{ cancelled }`. */
+export async function pickFile() {
   // Neither system knows OpenRaster's type, so any filter would grey those files out.
   const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
   if (canceled) return { cancelled: true };
   const copy = new File(assets[0].uri);
-  try {
-    if (copy.size > maxBytes) return { tooLarge: true };
-    return { name: assets[0].name, bytes: await copy.bytes() };
-  } finally {
-    copy.delete();
-  }
+  const handle = copy.open(FileMode.ReadOnly);
+  return {
+    name: assets[0].name,
+    size: copy.size,
+    async read(start, length) {
+      handle.offset = start;
+      return handle.readBytes(length);
+    },
+    close() {
+      handle.close();
+      copy.delete();
+    },
+  };
 }

@@ -19,6 +19,18 @@ const plainly =
   (step, { dispatch }) =>
     dispatch(thunk());
 
+function openFile(file) {
+  const descriptor = fs.openSync(file);
+  return {
+    size: fs.fstatSync(descriptor).size,
+    async read(start, length) {
+      const bytes = new Uint8Array(length);
+      return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, start));
+    },
+    close: () => fs.closeSync(descriptor),
+  };
+}
+
 // What the editor does once it has been idle for a while.
 const compressTiles = (dispatch, getState, extra) =>
   runtimeOf(extra).open.workspace.compress(() => false);
@@ -79,7 +91,9 @@ export const STEPS = {
     dispatch(editor.importPhoto({ bytes: readBytes(locate(file)), reference })),
 
   async open({ file }, { dispatch, locate }) {
-    const { draftId, ...result } = await dispatch(importOpenRaster(readBytes(locate(file))));
+    const opened = openFile(locate(file));
+    const { draftId, ...result } = await dispatch(importOpenRaster(opened));
+    opened.close();
     return draftId ? { ...result, ...(await dispatch(editor.openEditor({ draftId }))) } : result;
   },
 

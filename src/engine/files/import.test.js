@@ -6,9 +6,10 @@ import { describeWithSharedData, sharedFile } from '../../../tests/support/share
 import { cappedRuns, outcomeWithinCap } from '../../../tests/support/withinCaps';
 import { Refusal } from '../Refusal';
 import { imageFromFile } from '../tiles/images';
-import { inspectOpenRaster } from '.';
+import { inspectOpenRaster, readOpenRaster } from '.';
 import {
   archiveOf,
+  fileOf,
   largestDifference,
   newEngine,
   openArchive,
@@ -176,7 +177,7 @@ describe('before any picture is decoded, it refuses', () => {
     ['entities', () => withStack('<!DOCTYPE i [<!ENTITY a "b">]><image/>'), 'cannot be read'],
     ['endless groups', () => archiveOf('<stack>'.repeat(9e3) + '</stack>'.repeat(9e3)), 'damaged'],
   ])('%s', async (_, make, message) => {
-    const refusal = await inspectOpenRaster(make()).catch((error) => error);
+    const refusal = await inspectOpenRaster(fileOf(make())).catch((error) => error);
     expect(refusal).toBeInstanceOf(Refusal);
     expect(refusal.message).toContain(message);
   });
@@ -185,8 +186,29 @@ describe('before any picture is decoded, it refuses', () => {
     const files = { 'big.png': new Uint8Array(8e6).fill(1, 100) };
     files['big.png'].set(plainPng('red', 8));
     const bytes = declaring(9000, archiveOf(layer('L', '', 'big.png'), { files }));
-    await expect(inspectOpenRaster(bytes)).rejects.toThrow('cannot be unpacked');
+    await expect(inspectOpenRaster(fileOf(bytes))).rejects.toThrow('cannot be unpacked');
   });
+
+  test('a file over the limit, without reading it', async () => {
+    await expect(inspectOpenRaster({ size: 2 ** 32 })).rejects.toThrow('larger than 4 GB');
+  });
+});
+
+test('a file of 3 GB opens, and no piece read is larger than its parts need', async () => {
+  const gap = 3 * 2 ** 30;
+  const bytes = archiveOf(layer('L'));
+  const view = new DataView(bytes.buffer);
+  const indexStartField = bytes.length - 6;
+  view.setUint32(indexStartField, view.getUint32(indexStartField, true) + gap, true);
+  // The archive lies at both ends of the file: the index of the second points into the first.
+  const byteAt = (at) => bytes[at] ?? bytes[at - gap] ?? 0;
+  const read = jest.fn(async (start, length) =>
+    Uint8Array.from({ length }, (_, index) => byteAt(start + index)),
+  );
+  const plan = await inspectOpenRaster({ size: gap + bytes.length, read });
+  const { artwork } = await readOpenRaster(engine, plan);
+  expect(await engine.colourAt(artwork, 5, 5)).toBe('#ff0000');
+  expect(Math.max(...read.mock.calls.map(([, length]) => length))).toBeLessThan(2 ** 17);
 });
 
 describe('seeded damage', () => {

@@ -20,8 +20,8 @@ const STACK_NAME = 'stack.xml';
 const plainPath = (path) => path.replace(/\\/g, '/').replace(/^(\.?\/)+/, '');
 
 // Finds entries by path. A file that was unpacked and zipped again may have them all in a folder.
-function openArchive(bytes) {
-  const entries = new Map(listZip(bytes).map((entry) => [plainPath(entry.name), entry]));
+async function openArchive(file) {
+  const entries = new Map((await listZip(file)).map((entry) => [plainPath(entry.name), entry]));
   const stackPath = entries.has(STACK_NAME)
     ? STACK_NAME
     : [...entries.keys()].find((path) => path.endsWith(`/${STACK_NAME}`));
@@ -84,10 +84,11 @@ async function inspectPicture({ src, x, y }, { name, entryAt, canvas, notices })
 }
 
 // Decodes no picture. Resolves to a plan for readOpenRaster, with `notices` of what has to change.
-export async function inspectOpenRaster(bytes) {
-  if (bytes.length > limits.MAX_FILE_BYTES) throw new Refusal(limits.TOO_LARGE_MESSAGE);
+// The file is `{ size, read(start, length) }`, and must stay open until the plan has been read.
+export async function inspectOpenRaster(file) {
+  if (file.size > limits.MAX_FILE_BYTES) throw new Refusal('That file is larger than 4 GB');
   const notices = createNotices();
-  const entryAt = openArchive(bytes);
+  const entryAt = await openArchive(file);
   const image = await readImageElement(entryAt(STACK_NAME));
   const canvas = readCanvas(image, notices);
   const stack = image.children.find(({ tag }) => tag === 'stack');

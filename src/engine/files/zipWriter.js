@@ -3,11 +3,11 @@
 import { strToU8 } from 'fflate';
 import { Refusal } from '../Refusal';
 import { checksum } from './checksum';
+import { MAX_FILE_BYTES } from './limits';
 
 const SIGNATURES = { local: 0x04034b50, entry: 0x02014b50, end: 0x06054b50 };
 const VERSION = 10;
 const FIRST_OF_JANUARY_1980 = 0x21;
-const MAX_BYTES = 2 ** 32 - 1;
 
 const short = (number) => [number & 255, (number >> 8) & 255];
 const long = (number) => [...short(number), ...short(number >>> 16)];
@@ -20,7 +20,7 @@ export function createZipWriter(append) {
 
   function put(bytes) {
     length += bytes.length;
-    if (length > MAX_BYTES) throw new Refusal('That file would be larger than 4 GB');
+    if (length > MAX_FILE_BYTES) throw new Refusal('That file would be larger than 4 GB');
     append(bytes);
   }
 

@@ -1,5 +1,4 @@
 // Drafts to and from the device: its share sheet or downloads, and its file picker.
-import { MAX_FILE_BYTES, TOO_LARGE_MESSAGE } from '../../engine';
 import { pickFile } from '../../utils/pickFile';
 import { safeFileName } from '../../utils/safeFileName';
 import { shareFile } from '../../utils/shareFile';
@@ -34,13 +33,13 @@ export const exportDraft =
 
 // Resolves like importOpenRaster, or to `{ cancelled }`. `onProgress` starts once a file is chosen.
 export const importPickedFile = (onProgress) => async (dispatch) => {
-  const picked = await pickFile({ maxBytes: MAX_FILE_BYTES }).catch(() => null);
+  const picked = await pickFile().catch(() => null);
   if (!picked) return { refused: 'That file could not be read' };
-  if (picked.tooLarge) return { refused: TOO_LARGE_MESSAGE };
   if (picked.cancelled) return picked;
   onProgress(0);
   const title = picked.name.replace(/\.ora$/i, '').trim();
-  const imported = await dispatch(importOpenRaster(picked.bytes, { title, onProgress }));
+  const imported = await dispatch(importOpenRaster(picked, { title, onProgress }));
+  picked.close();
   if (imported.draftId) await dispatch(refreshDraft(imported.draftId));
   return imported;
 };

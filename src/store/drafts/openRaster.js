@@ -24,11 +24,11 @@ async function storeAsDraft(scope, plan, { title, onProgress }) {
 
 // Stores the file as a new draft. Resolves to `{ draftId, notices }`, or `{ refused }` with the cause.
 export const importOpenRaster =
-  (bytes, options = {}) =>
+  (file, options = {}) =>
   async (_, getState) => {
     const scope = selectScope(getState());
     try {
-      const plan = await inspectOpenRaster(bytes);
+      const plan = await inspectOpenRaster(file);
       return { draftId: await storeAsDraft(scope, plan, options), notices: plan.notices };
     } catch (error) {
       if (error instanceof Refusal) return { refused: error.message };

@@ -113,6 +113,20 @@ class FileSystemFile extends Entry {
     );
   }
 
+  open(mode) {
+    const descriptor = fs.openSync(this.location, mode);
+    return {
+      offset: 0,
+      readBytes(length) {
+        const bytes = new Uint8Array(length);
+        const count = fs.readSync(descriptor, bytes, 0, length, this.offset);
+        this.offset += count;
+        return bytes.slice(0, count);
+      },
+      close: () => fs.closeSync(descriptor),
+    };
+  }
+
   bytesSync() {
     return new Uint8Array(fs.readFileSync(this.location));
   }

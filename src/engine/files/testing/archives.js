@@ -40,8 +40,13 @@ export function archiveOf(inside, { size = 'w="512" h="512"', files, level = 6 }
   return zipSync(entries, { level, mtime: '2020-01-01' });
 }
 
+export const fileOf = (bytes) => ({
+  size: bytes.length,
+  read: async (start, length) => bytes.slice(start, start + length),
+});
+
 export async function openArchive(engine, bytes) {
-  const plan = await inspectOpenRaster(bytes);
+  const plan = await inspectOpenRaster(fileOf(bytes));
   return { ...(await readOpenRaster(engine, plan)), notices: plan.notices };
 }
 
