@@ -15,6 +15,8 @@ const SPREAD_PER_PX = 0.03;
 // The trail is this many times shorter at the brush's edge than in its middle.
 const EDGE_SHORTENING = 3;
 const SAME_HUE_SQUARE = 2.5;
+// A lane that is this close to a pixel's colour can no longer change it.
+const SAME_PAINT_SQUARE = 0.06;
 const TRUSTED_ALPHA = 96;
 
 /** Lets each lane share a little with the next, and empties those that the brush no longer covers. */
@@ -53,6 +55,12 @@ function smudgeRun(colours, run, state, middle, profile, firmness, pickUp) {
   let { square, squareStep } = run;
   let aside = run.aside + middle * ONE + ONE / 2;
   let differences = 0;
+  // The pixel met last, and its channels.
+  let pixel = 0;
+  let red = 0;
+  let green = 0;
+  let blue = 0;
+  let alpha = 0;
 
   for (
     let index = run.index;
@@ -65,44 +73,55 @@ function smudgeRun(colours, run, state, middle, profile, firmness, pickUp) {
     const meanShare = carry[lane + 4];
     if (meanShare > rate) carry[lane + 4] = (rate = meanShare) / (1 + meanShare);
 
-    const pixel = colours[index];
-    const alpha = pixel >>> 24;
-    let heldAlpha = carry[lane + 3];
-    if (heldAlpha !== alpha) carry[lane + 3] = heldAlpha += (alpha - heldAlpha) * rate;
-    else if (alpha === 0) continue;
-    let red = pixel & 255;
-    let green = (pixel >> 8) & 255;
-    let blue = (pixel >> 16) & 255;
-    // Thin paint is rounded coarsely. Where it could be a thinner coat of the densest paint met lately, it
-    // is taken to be exactly that, so that repeated smudges keep their hue.
-    if (alpha >= densest >>> 24) {
-      densest = pixel;
-    } else if (alpha !== 0) {
-      const ratio = alpha / (densest >>> 24);
-      const redError = (densest & 255) * ratio - red;
-      const greenError = ((densest >> 8) & 255) * ratio - green;
-      const blueError = ((densest >> 16) & 255) * ratio - blue;
-      if (redError * redError + greenError * greenError + blueError * blueError < SAME_HUE_SQUARE) {
-        red += redError;
-        green += greenError;
-        blue += blueError;
-      } else if (alpha >= TRUSTED_ALPHA) {
+    if (colours[index] !== pixel) {
+      pixel = colours[index];
+      red = pixel & 255;
+      green = (pixel >> 8) & 255;
+      blue = (pixel >> 16) & 255;
+      alpha = pixel >>> 24;
+      // Thin paint is rounded coarsely. Where it could be a thinner coat of the densest paint met lately,
+      // it is taken to be exactly that, so that repeated smudges keep their hue.
+      if (alpha >= densest >>> 24) {
         densest = pixel;
+      } else if (alpha !== 0) {
+        const ratio = alpha / (densest >>> 24);
+        const redError = (densest & 255) * ratio - red;
+        const greenError = ((densest >> 8) & 255) * ratio - green;
+        const blueError = ((densest >> 16) & 255) * ratio - blue;
+        if (
+          redError * redError + greenError * greenError + blueError * blueError <
+          SAME_HUE_SQUARE
+        ) {
+          red += redError;
+          green += greenError;
+          blue += blueError;
+        } else if (alpha >= TRUSTED_ALPHA) {
+          densest = pixel;
+        }
       }
     }
-    const heldRed = (carry[lane] += (red - carry[lane]) * rate);
-    const heldGreen = (carry[lane + 1] += (green - carry[lane + 1]) * rate);
-    const heldBlue = (carry[lane + 2] += (blue - carry[lane + 2]) * rate);
 
-    const share = profile[square >> 16] * firmness;
-    const fineAlpha = alpha + (heldAlpha - alpha) * share;
+    const redGap = carry[lane] - red;
+    const greenGap = carry[lane + 1] - green;
+    const blueGap = carry[lane + 2] - blue;
+    const alphaGap = carry[lane + 3] - alpha;
+    const colourGap = redGap * redGap + greenGap * greenGap + blueGap * blueGap;
+    if (colourGap + alphaGap * alphaGap < SAME_PAINT_SQUARE) continue;
+    const kept = 1 - rate;
+    carry[lane] = red + redGap * kept;
+    carry[lane + 1] = green + greenGap * kept;
+    carry[lane + 2] = blue + blueGap * kept;
+    carry[lane + 3] = alpha + alphaGap * kept;
+
+    const share = profile[square >> 16] * firmness * kept;
+    const fineAlpha = alpha + alphaGap * share;
     const newAlpha = (fineAlpha + 0.5) | 0;
     // Colour follows the rounded alpha, so that rounding does not lighten or darken it.
     const scale = newAlpha && newAlpha / fineAlpha;
     const result =
-      ((red + (heldRed - red) * share) * scale + 0.5) |
-      (((green + (heldGreen - green) * share) * scale + 0.5) << 8) |
-      (((blue + (heldBlue - blue) * share) * scale + 0.5) << 16) |
+      ((red + redGap * share) * scale + 0.5) |
+      (((green + greenGap * share) * scale + 0.5) << 8) |
+      (((blue + blueGap * share) * scale + 0.5) << 16) |
       (newAlpha << 24);
     colours[index] = result;
     differences |= result ^ pixel;
