@@ -55,7 +55,7 @@ export function createEasel(core, { width, onError }) {
     // `change` is `{ layerId, opacity, matrix }`, shown without being applied.
     show(artwork, activeId, change) {
       if (scene?.artwork !== artwork || scene.activeId !== activeId) {
-        scene = createScene(core, artwork, activeId);
+        scene = createScene(core, artwork, activeId, scene);
         refresher.show(scene);
       }
       isRehearsing = Boolean(change);

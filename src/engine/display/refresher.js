@@ -5,7 +5,7 @@ import { whenPenIsUp } from '../../utils/penActivity';
 import { singleTileRecipe } from '../layers/recipe';
 import { tileRect } from '../tiles/grid';
 import { overlaps } from '../tiles/rects';
-import { MAX_SCREEN_IMAGES, changedKeys } from './scene';
+import { MAX_SCREEN_IMAGES } from './scene';
 
 export function createRefresher(core, { mosaic, onChange, onError }) {
   const { tiles, flats, pace } = core;
@@ -126,9 +126,8 @@ export function createRefresher(core, { mosaic, onChange, onError }) {
 
   return {
     show(next) {
-      const keys = changedKeys(scene, next);
       scene = next;
-      invalidate(keys);
+      invalidate(next.changedKeys);
     },
 
     // The rows from `top` up to `bottom` have changed.

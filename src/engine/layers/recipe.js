@@ -36,11 +36,18 @@ export function sourcesOf(recipe, sources = []) {
   return sources;
 }
 
-// Tiles never change, so equal signatures mean equal pixels.
-export const signatureOf = (recipe) =>
+const spell = (recipe) =>
   recipe
-    .map((unit) => `${unit.source} ${unit.opacity} ${unit.blendMode}(${signatureOf(unit.clips)})`)
+    .map((unit) => `${unit.source} ${unit.opacity} ${unit.blendMode}(${spell(unit.clips)})`)
     .join();
+
+const signatures = new WeakMap();
+
+// Tiles never change, so equal signatures mean equal pixels.
+export function signatureOf(recipe) {
+  if (!signatures.has(recipe)) signatures.set(recipe, spell(recipe));
+  return signatures.get(recipe);
+}
 
 // The tile that a recipe merely repeats: null for an empty one, undefined if it needs drawing.
 export function plainSourceOf(recipe) {

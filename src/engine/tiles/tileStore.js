@@ -13,6 +13,7 @@ export function createTileStore({ codec, files, budgetBytes }) {
   const unwritten = new Set();
   const uses = new Map();
   const unclaimed = new Set(); // new tiles live on until they have been retained once
+  const claimers = new WeakSet(); // holders that have been retained before
   const holders = new Map();
   const writes = new Map();
   const pool = createPixelPool();
@@ -71,7 +72,9 @@ export function createTileStore({ codec, files, budgetBytes }) {
 
   function retain(holder) {
     hold(holder);
-    if (unclaimed.size > 0) for (const id of Object.values(holder)) unclaimed.delete(id);
+    if (claimers.has(holder)) return;
+    claimers.add(holder);
+    for (const id of Object.values(holder)) unclaimed.delete(id);
   }
 
   function release(holder) {
