@@ -4,7 +4,7 @@ import { levelTable } from './levels';
 import { PLANE_LENGTH } from './planes';
 import { paperTooth, washClouds } from './textures';
 
-const SHORTEST_FILLED_RUN = 24;
+const SHORTEST_FILLED_RUN = 12;
 
 const frameMarks = new Int32Array(PLANE_LENGTH);
 // Each run is its first index and its end. The list ends with -1.

@@ -5,7 +5,7 @@ const ROW_WORK = 30;
 const EDGE_PIXEL_WORK = 6;
 // Below this radius, finding the part that is drawn already costs more than drawing it again.
 const WORTH_CROPPING_RADIUS = 4;
-const SHORTEST_FILLED_RUN = 16;
+const SHORTEST_FILLED_RUN = 10;
 
 export class RoundShape {
   constructor(first, second) {
@@ -58,6 +58,9 @@ export class RoundShape {
     // Further back than this the shape is only the first disc, which the segment before has drawn.
     const isCropped = length > 0 && from.distance > 0 && from.radius > WORTH_CROPPING_RADIUS;
     const setback = isCropped ? Math.max(0, spread) * (fromReach + 1) + 1 : 1e4;
+    // It has also filled the core of that disc. This is what its squared radius lacks.
+    const core = isCropped ? Math.max(0, fromReach - rise - 1) : 0;
+    const ringRoom = fromReach * fromReach - core * core;
     const columnsPerAlong = 1 / (headingX || 1e-9);
 
     const inkPerPx = most / rise;
@@ -96,6 +99,11 @@ export class RoundShape {
       const back = fromX - (setback + down * headingY) * columnsPerAlong;
       if (headingX < 0) high = back < high ? back : high;
       else low = back > low ? back : low;
+      if (fromRoom > ringRoom) {
+        const half = sqrt(fromRoom - ringRoom);
+        if (low > fromX - half && low < fromX + half) low = fromX + half;
+        if (high < fromX + half && high > fromX - half) high = fromX - half;
+      }
       if (low >= right || high <= left || low >= high) continue;
 
       // Counting down from the right rounds up.
