@@ -56,8 +56,6 @@ export function createStamping(brush, painter, seed) {
     (dab.radius > 1.25 * stamped.radius + 0.25 || dab.amount > 1.25 * stamped.amount + 0.05);
 
   return {
-    start: () => ({ last: null, stamped: null, progress: 0, count: 0 }),
-
     follow(state, dab) {
       const { last } = state;
       state.last = dab;

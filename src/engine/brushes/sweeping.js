@@ -44,8 +44,6 @@ export function createSweeping(painter) {
   }
 
   return {
-    start: () => ({ anchor: null, skipped: null }),
-
     follow(state, dab) {
       state.anchor ??= dab;
       const { skipped } = state;

@@ -34,7 +34,8 @@ export class TileImage {
     const endRow = Math.min(TILE_SIZE, endBand * BAND_ROWS + OVERLAP_ROWS);
     const rows = pixels.subarray(firstRow * ROW_BYTES, endRow * ROW_BYTES);
     const image = imageFromPixels(this.graphics, rows, TILE_SIZE, endRow - firstRow);
-    strips.fill({ image, firstRow, uses: endBand - firstBand }, firstBand, endBand);
+    const strip = { image, firstRow, uses: endBand - firstBand };
+    for (let band = firstBand; band < endBand; band++) strips[band] = strip;
     return this;
   }
 

@@ -37,6 +37,7 @@ export function createPath({ smoothing, pointer }) {
   function addSample(sample) {
     if (!Number.isFinite(sample.x) || !Number.isFinite(sample.y)) return;
     if (hasPressure) pressure = pressureOf(sample) ?? pressure;
+    if (pressure !== null && waiting.length === 0) return addKnot(knots, sample, pressure);
     waiting.push(sample);
     if (pressure !== null || waiting.length > MOST_SAMPLES_WITHOUT_PRESSURE) takeWaiting();
   }

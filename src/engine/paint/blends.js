@@ -6,12 +6,21 @@
 // plane, replaces the brush's colour. The loops that large brushes lean on have `mixPixels` written out,
 // since without a JIT the call costs as much as the sum.
 import { lockedTo, mixKeepingColour, mixPixels, shadesOf, withAlpha } from './pixels';
+import { CLEAR } from './planes';
+
+function coverClear(pixels, marks, count, shades) {
+  for (let at = 0; at < count; at++) {
+    const mark = marks[at];
+    pixels[mark >> 8] = shades[mark & 255];
+  }
+}
 
 /** Source-over. */
 function createCover(brushColour) {
   const brushShades = shadesOf(brushColour);
   return (pixels, base, marks, count, colours) => {
     const shades = brushShades;
+    if (base === CLEAR && !colours) return coverClear(pixels, marks, count, shades);
     const plain = brushColour;
     let colour = plain;
     let redBlue = colour & 0xff00ff;

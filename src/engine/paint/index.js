@@ -4,6 +4,7 @@ import { createDynamics, taperLength } from '../brushes/dynamics';
 import { createPath } from '../input';
 import { hashOf } from './maths';
 import { createMedium, reachOf } from './medium';
+import { StrokeState } from './StrokeState';
 
 // What one `advance` may paint, in pixels of a plain dab. It is no time, so any machine paints alike.
 const WORK_PER_ADVANCE = 240000;
@@ -25,15 +26,6 @@ function effectiveBrush(partial) {
   return brush;
 }
 
-/** `spareCarry`, if there is one, is written over. A typed array is slow to make. */
-function copyOf(state, spareCarry) {
-  const copy = { ...state };
-  if (!state.carry) return copy;
-  copy.carry = spareCarry ?? new Float64Array(state.carry.length);
-  copy.carry.set(state.carry);
-  return copy;
-}
-
 /**
  * `readTile(key)` gives the layer's tile, or undefined, and is never written to. `tiles` holds the stroke's
  * own copy of each tile that it changed, in bytes from `newPixels()`. The final pixels depend on the
@@ -47,10 +39,10 @@ export function createStroke({ brush: settings, pointer, seed = 0, ...options })
   const tiles = new Map();
   // Where painting stood at each of the surface's checkpoints, from which the end can be painted again.
   const restarts = [];
+  const tailState = new StrokeState();
 
   let medium = null;
-  let state = null;
-  let tailState = null;
+  let state = new StrokeState();
   let nextPoint = 0;
   let strokeLength = Infinity;
   let heldUntilMs;
@@ -69,7 +61,7 @@ export function createStroke({ brush: settings, pointer, seed = 0, ...options })
     const distance = paintedLength();
     if (restarts.length > 0 && distance - restarts[restarts.length - 1].distance < taperPx / 2)
       return;
-    restarts.push({ distance, nextPoint, state: copyOf(state) });
+    restarts.push({ distance, nextPoint, state: new StrokeState().copy(state) });
     medium.surface.addCheckpoint();
     while (distance >= 2 * taperPx && restarts[1].distance <= distance - taperPx) {
       restarts.shift();
@@ -115,7 +107,7 @@ export function createStroke({ brush: settings, pointer, seed = 0, ...options })
     const isUnderBrush = isTailSketched && pen.radius >= Math.max(WIDE_RADIUS, gap);
     if (isUnderBrush && pen.radius > medium.widestSketch) return;
 
-    tailState = copyOf(state, tailState?.carry);
+    tailState.copy(state);
     tailState.isSketch = isTailSketched;
     surface.addCheckpoint();
     hasTail = true;
@@ -163,7 +155,6 @@ export function createStroke({ brush: settings, pointer, seed = 0, ...options })
       if (!medium) {
         const patternSeed = hashOf(Math.round(samples[0].x), Math.round(samples[0].y)) >>> 8;
         medium = createMedium({ ...options, brush, seed, patternSeed, results: tiles });
-        state = medium.start();
       }
       path.add(samples);
       heldUntilMs = undefined;

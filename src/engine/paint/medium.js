@@ -73,9 +73,10 @@ export const reachOf = (brush) =>
   (blurs(brush) ? BLUR_REACH : 0);
 
 /**
- * `start()` makes the state of a stroke, `follow(state, dab)` paints up to a dab and `finish(state)` paints
- * the end. `sketchTo(state, dab)` is a cheap stand-in for both, for radii up to `widestSketch`: a wider
- * brush lies under the pen already. `present()` then brings the results up to date. `seed` varies spray, and `patternSeed` scatter, bristles and the mottle of a wash.
+ * With a `StrokeState`, `follow(state, dab)` paints up to a dab and `finish(state)` paints the end.
+ * `sketchTo(state, dab)` is a cheap stand-in for both, for radii up to `widestSketch`: a wider brush lies
+ * under the pen already. `present()` then brings the results up to date. `seed` varies spray, and
+ * `patternSeed` scatter, bristles and the mottle of a wash.
  */
 export function createMedium({ brush, colour: hex, alphaLock, seed, patternSeed, ...layer }) {
   const colour = opaquePixel(hex);
@@ -95,18 +96,6 @@ export function createMedium({ brush, colour: hex, alphaLock, seed, patternSeed,
         isSolid: isSolid(brush),
       });
 
-  return {
-    surface,
-    ...layout,
-    start: () => ({
-      ...layout.start(),
-      isSketch: false,
-      tip: null,
-      heading: null,
-      winding: 0,
-      carry: null,
-      densest: 0,
-    }),
-    present: () => surface.present(shade),
-  };
+  const { follow, finish, sketchTo, widestSketch } = layout;
+  return { surface, follow, finish, sketchTo, widestSketch, present: () => surface.present(shade) };
 }

@@ -1,16 +1,20 @@
 // Arithmetic on premultiplied RGBA pixels held as 32-bit words, with red in the lowest byte.
 // Two channels share each multiplication: masked with PAIR, each has eight spare bits above it.
 import tinycolor from 'tinycolor2';
+import { createRecent } from './recent';
 
 const PAIR = 0x00ff00ff;
 const PAIR_ROUNDING = 0x007f007f;
 
+const remember = createRecent(8);
+
 const packPixel = (red, green, blue, alpha) => red | (green << 8) | (blue << 16) | (alpha << 24);
 
-export function opaquePixel(colour) {
-  const { r, g, b } = tinycolor(colour).toRgb();
-  return packPixel(r, g, b, 255);
-}
+export const opaquePixel = (colour) =>
+  remember(colour, () => {
+    const { r, g, b } = tinycolor(colour).toRgb();
+    return packPixel(r, g, b, 255);
+  });
 
 /** Goes `share` 256ths of the way from one pixel to another. Equal channels stay exactly equal. */
 export function mixPixels(from, to, share) {
@@ -59,11 +63,8 @@ export function withAlpha(pixel, alpha) {
 }
 
 /** An opaque colour at each of the 256 alphas. */
-export function shadesOf(colour) {
-  const shades = new Int32Array(256);
-  for (let alpha = 1; alpha < 256; alpha++) shades[alpha] = withAlpha(colour, alpha);
-  return shades;
-}
+export const shadesOf = (colour) =>
+  remember(colour, () => new Int32Array(256).map((_, alpha) => withAlpha(colour, alpha)));
 
 /** `pixel` with the alpha of `under`, as alpha lock demands. */
 export function lockedTo(under, pixel) {

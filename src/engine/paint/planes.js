@@ -2,6 +2,8 @@
 import { TILE_SIZE } from '../tiles/grid';
 
 export const PLANE_LENGTH = TILE_SIZE * TILE_SIZE;
+/** The pixels of a tile that the layer does not have. They are never written to. */
+export const CLEAR = new Int32Array(PLANE_LENGTH);
 const MOST_SPARE_OF_A_TYPE = 48;
 
 const spares = new Map([Uint8Array, Uint16Array, Int32Array].map((Type) => [Type, []]));

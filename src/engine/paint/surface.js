@@ -1,10 +1,9 @@
 // The scratch tiles that one stroke paints on, with checkpoints for taking its latest marks back.
 import { TILE_BYTES, TILE_SIZE, tileKey } from '../tiles/grid';
 import { Backup } from './Backup';
-import { PLANE_LENGTH, releasePlane } from './planes';
+import { CLEAR, PLANE_LENGTH, releasePlane } from './planes';
 import { releaseSpans, takeSpans } from './Spans';
 
-const CLEAR = new Int32Array(PLANE_LENGTH);
 const PLANES = ['ink', 'colours', 'shown', 'blurred'];
 
 function wordsOf(bytes) {
@@ -34,8 +33,9 @@ export function createSurface({
   newPixels = () => new Uint8Array(TILE_BYTES),
 }) {
   const columns = Math.ceil(width / TILE_SIZE);
-  const bases = [];
-  const scratch = new Map();
+  const tileCount = columns * Math.ceil(height / TILE_SIZE);
+  const bases = new Array(tileCount);
+  const scratch = new Array(tileCount);
   const touched = [];
   const changed = [];
   const checkpoints = [];
@@ -82,19 +82,24 @@ export function createSurface({
       bytes: null,
     };
     prepare(tile, pixelsOf);
-    scratch.set(row * columns + column, tile);
+    scratch[row * columns + column] = tile;
     return tile;
   }
 
+  /** The tile's backup under the newest checkpoint. A new one starts at `row`. */
+  function backupOf(tile, row) {
+    const backups = checkpoints[checkpoints.length - 1];
+    for (let at = backups.length - 1; at >= 0; at--)
+      if (backups[at].tile === tile) return backups[at];
+    const backup = new Backup(tile, row);
+    backups.push(backup);
+    return backup;
+  }
+
   function openTile(column, row, top, bottom) {
-    const tile = scratch.get(row * columns + column) ?? createTile(column, row);
+    const tile = scratch[row * columns + column] ?? createTile(column, row);
     tile.marked = checkpoints.length > 0 ? tile.unfiled : tile.dirty;
-    if (checkpoints.length > 0) {
-      const backups = checkpoints[checkpoints.length - 1];
-      let backup = backups.get(tile);
-      if (!backup) backups.set(tile, (backup = new Backup(tile, top)));
-      backup.keepRows(top, bottom);
-    }
+    if (checkpoints.length > 0) backupOf(tile, top).keepRows(top, bottom);
     if (!tile.isTouched) touch(tile);
     return tile;
   }
@@ -106,12 +111,11 @@ export function createSurface({
 
   /** Files the latest marks under the newest checkpoint. */
   function collectMarks() {
-    const backups = checkpoints[checkpoints.length - 1];
-    if (!backups) return;
+    if (checkpoints.length === 0) return;
     for (const tile of touched) {
       if (tile.unfiled.isEmpty()) continue;
       tile.dirty.include(tile.unfiled);
-      backups.get(tile).marked.takeFrom(tile.unfiled);
+      backupOf(tile).marked.takeFrom(tile.unfiled);
     }
   }
 
@@ -173,35 +177,35 @@ export function createSurface({
     },
 
     takeChanges(visit) {
-      for (const tile of changed) {
+      while (changed.length > 0) {
+        const tile = changed.pop();
         visit(tile.key, tile.bytes, tile.changedTop, tile.changedBottom);
         tile.changedTop = TILE_SIZE;
         tile.changedBottom = 0;
       }
-      changed.length = 0;
     },
 
     /** Calls `shade(tile)` to bring the result of each touched tile up to date over its `dirty` spans. */
     present(shade) {
       collectMarks();
-      for (const tile of touched) {
+      while (touched.length > 0) {
+        const tile = touched.pop();
         tile.isTouched = false;
         if (tile.dirty.isEmpty()) continue;
         shade(tile);
         tile.dirty.clear();
       }
-      touched.length = 0;
     },
 
     addCheckpoint() {
       collectMarks();
-      checkpoints.push(new Map());
+      checkpoints.push([]);
     },
 
     /** Takes back every mark since the newest checkpoint, and removes it. */
     rollBack() {
       collectMarks();
-      for (const backup of checkpoints.pop().values()) {
+      for (const backup of checkpoints.pop()) {
         backup.restore();
         backup.release();
         if (!backup.tile.isTouched) touch(backup.tile);
@@ -214,8 +218,7 @@ export function createSurface({
 
     release() {
       checkpoints.splice(0).forEach(releaseBackups);
-      scratch.forEach(releaseTile);
-      scratch.clear();
+      scratch.splice(0).forEach(releaseTile);
     },
   };
 }

@@ -3,7 +3,14 @@
 export const TILE_SIZE = 256;
 export const TILE_BYTES = TILE_SIZE * TILE_SIZE * 4;
 
-export const tileKey = (column, row) => `${column},${row}`;
+// A string that is made anew has to be hashed anew, so those of the canvas itself are kept.
+const KEPT_SIDE = 16;
+const keptKeys = new Array(KEPT_SIDE * KEPT_SIDE).fill(null);
+
+export function tileKey(column, row) {
+  const isKept = column >= 0 && row >= 0 && column < KEPT_SIDE && row < KEPT_SIDE;
+  return isKept ? (keptKeys[row * KEPT_SIDE + column] ??= `${column},${row}`) : `${column},${row}`;
+}
 
 export function tilePosition(key) {
   const comma = key.indexOf(',');
