@@ -21,16 +21,17 @@ function openStudio(layers) {
   let artwork = { width: SIDE, height: SIDE, paper: '#ffffff', layers };
   layers.forEach(({ tiles }) => engine.tiles.retain(tiles));
 
-  function setTiles(index, tiles) {
+  function setTiles(index, tiles, activeIndex = index) {
     const earlier = artwork.layers[index];
     engine.tiles.retain(tiles);
     artwork = { ...artwork, layers: artwork.layers.with(index, { ...earlier, tiles }) };
-    easel.show(artwork, earlier.id);
+    easel.show(artwork, artwork.layers[activeIndex].id);
     engine.tiles.release(earlier.tiles);
   }
 
   return {
     easel,
+    setTiles,
 
     /** Paints up to the last sample, and gives the function that lifts the pen. */
     async draw(index, brush, colour, [first, ...samples]) {
@@ -114,4 +115,22 @@ test.each([
     expect(largestDifference(underPen[at], fresh)).toBeLessThanOrEqual(1);
     expect(largestDifference(lifted[at], fresh)).toBeLessThanOrEqual(1);
   }
+});
+
+test('paint that is undone on another layer does not come back under the pen', async () => {
+  const [undone, neverPainted] = [0, 1].map(() => openStudio([newLayer(), newLayer()]));
+  await (
+    await undone.draw(0, ROUND, '#ee4422', scribble(0))
+  )();
+  const screens = [];
+  for (const studio of [undone, neverPainted]) {
+    await (
+      await studio.draw(1, ROUND, '#22aa44', scribble(1))
+    )();
+    studio.setTiles(0, {}, 1);
+    const lift = await studio.draw(1, ROUND, '#1133cc', scribble(2));
+    screens.push(screenOf(studio.easel, 1));
+    await lift();
+  }
+  expect(largestDifference(...screens)).toBe(0);
 });
