@@ -6,12 +6,13 @@ import { createRecent } from './recent';
 const PAIR = 0x00ff00ff;
 const PAIR_ROUNDING = 0x007f007f;
 
-const remember = createRecent(8);
+const rememberPixel = createRecent(4);
+const rememberShades = createRecent(4);
 
 const packPixel = (red, green, blue, alpha) => red | (green << 8) | (blue << 16) | (alpha << 24);
 
 export const opaquePixel = (colour) =>
-  remember(colour, () => {
+  rememberPixel(colour, () => {
     const { r, g, b } = tinycolor(colour).toRgb();
     return packPixel(r, g, b, 255);
   });
@@ -64,7 +65,7 @@ export function withAlpha(pixel, alpha) {
 
 /** An opaque colour at each of the 256 alphas. */
 export const shadesOf = (colour) =>
-  remember(colour, () => new Int32Array(256).map((_, alpha) => withAlpha(colour, alpha)));
+  rememberShades(colour, () => new Int32Array(256).map((_, alpha) => withAlpha(colour, alpha)));
 
 /** `pixel` with the alpha of `under`, as alpha lock demands. */
 export function lockedTo(under, pixel) {

@@ -212,3 +212,16 @@ describe('while the pen is down', () => {
     );
   });
 });
+
+test('a small round brush that swells from a hairline leaves no thin spot in its middle', () => {
+  const stroke = startOnClear({ ...presetNamed('Round brush'), size: 9, smoothing: 0 });
+  const samples = [
+    [100, 0.001],
+    [106, 1],
+    [112, 1],
+    [140, 1],
+  ];
+  stroke.add(samples.map(([x, pressure], at) => ({ x, y: 100.5, pressure, timeMs: at * 8 })));
+  finish(stroke);
+  for (let x = 105; x < 140; x++) expect(alphaAt(stroke, x, 100)).toBe(255);
+});

@@ -5,6 +5,8 @@ const ROW_WORK = 30;
 const EDGE_PIXEL_WORK = 6;
 // Below this radius, finding the part that is drawn already costs more than drawing it again.
 const WORTH_CROPPING_RADIUS = 4;
+// A smaller brush can swell from a faint hairline, and that segment is not a full coat.
+const FULL_CORE_RADIUS = 5;
 const SHORTEST_FILLED_RUN = 10;
 
 export class RoundShape {
@@ -58,8 +60,9 @@ export class RoundShape {
     // Further back than this the shape is only the first disc, which the segment before has drawn.
     const isCropped = length > 0 && from.distance > 0 && from.radius > WORTH_CROPPING_RADIUS;
     const setback = isCropped ? Math.max(0, spread) * (fromReach + 1) + 1 : 1e4;
-    // It has also filled the core of that disc. This is what its squared radius lacks.
-    const core = isCropped ? Math.max(0, fromReach - rise - 1) : 0;
+    // That segment has filled the disc's core too, so a row that starts or ends in it is cut short.
+    const hasCore = isCropped && from.radius >= FULL_CORE_RADIUS;
+    const core = hasCore ? Math.max(0, fromReach - rise - 1) : 0;
     const ringRoom = fromReach * fromReach - core * core;
     const columnsPerAlong = 1 / (headingX || 1e-9);
 
