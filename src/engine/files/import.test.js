@@ -4,6 +4,7 @@ import fs from 'node:fs';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { describeWithSharedData, sharedFile } from '../../../tests/support/sharedData';
 import { cappedRuns, outcomeWithinCap } from '../../../tests/support/withinCaps';
+import { hashOf } from '../paint/maths';
 import { Refusal } from '../Refusal';
 import { imageFromFile } from '../tiles/images';
 import { inspectOpenRaster, readOpenRaster } from '.';
@@ -16,6 +17,7 @@ import {
   pixelsOf,
   plainPng,
 } from './testing/archives';
+import { listZip, unpack } from './zipReader';
 
 let engine;
 beforeEach(() => {
@@ -209,6 +211,28 @@ test('a file of 3 GB opens, and no piece read is larger than its parts need', as
   const { artwork } = await readOpenRaster(engine, plan);
   expect(await engine.colourAt(artwork, 5, 5)).toBe('#ff0000');
   expect(Math.max(...read.mock.calls.map(([, length]) => length))).toBeLessThan(2 ** 17);
+});
+
+test('a zip whose index is found through its 64-bit record opens', async () => {
+  const plain = Buffer.from(archiveOf(layer('L')));
+  const [body, end] = [plain.subarray(0, -22), plain.subarray(-22)];
+  const record = Buffer.alloc(56 + 20);
+  record.write('PK\x06\x06\x2c', 0);
+  end.copy(record, 32, 10, 12);
+  end.copy(record, 40, 12, 16);
+  end.copy(record, 48, 16, 20);
+  record.write('PK\x06\x07', 56);
+  record.writeUInt32LE(body.length, 56 + 8);
+  const bytes = new Uint8Array(Buffer.concat([body, record, end.fill(0xff, 8, 20)]));
+  const { artwork } = await openArchive(engine, bytes);
+  expect(await engine.colourAt(artwork, 5, 5)).toBe('#ff0000');
+});
+
+test('a deflated entry that takes several reads unpacks whole', async () => {
+  const noise = Uint8Array.from({ length: 2.5 * 2 ** 20 }, (_, at) => hashOf(1, at));
+  const [entry] = await listZip(fileOf(zipSync({ noise }, { level: 1 })));
+  expect(entry.packedSize).toBeGreaterThan(2 * 2 ** 20);
+  expect(Buffer.compare(await unpack(entry), noise)).toBe(0);
 });
 
 describe('seeded damage', () => {
