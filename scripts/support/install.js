@@ -3,6 +3,7 @@ const { spawnSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 const { engines } = require('../../package.json');
+const { ensureCompiler } = require('./compiler');
 const { ROOT, runProgram, say } = require('./project');
 
 function readPackages(lockFile) {
@@ -53,9 +54,11 @@ const npm = (...args) =>
 function ensureInstalled({ needsDevTools = true } = {}) {
   checkNodeVersion();
   if (!isInstalled(needsDevTools)) {
+    ensureCompiler();
     say('Installing packages. This takes a few minutes, once.');
     npm('ci', '--include=dev', '--no-audit', '--no-fund');
   } else if (!doesSqliteLoad()) {
+    ensureCompiler();
     say(`Rebuilding ${SQLITE} for Node ${process.versions.node}.`);
     npm('rebuild', SQLITE);
   }
