@@ -8,7 +8,8 @@ const LARGEST_PIVOT = (10 * Math.PI) / 180;
 const SHARPEST_BEND = (80 * Math.PI) / 180;
 // A step shorter than this share of the radius is too short to show which way the stroke is heading.
 const SHORTEST_STEP = 0.08;
-const BLUNTEST_CAP = 0.15;
+// A sketched end keeps its shape up to this length. A wider brush's is blunter, which is cheaper.
+const SKETCHED_CAP_PX = 16;
 
 const headingAt = (angle) => ({ angle, x: Math.cos(angle), y: Math.sin(angle) });
 const headingBetween = (from, to) => headingAt(Math.atan2(to.y - from.y, to.x - from.x));
@@ -91,9 +92,11 @@ export function createRibbon(surface, painter) {
 
     /** Stands in for the way to a nearby pen with one stretched cap. */
     sketchTo(state, pen) {
-      const { tip, heading } = state;
-      if (heading)
-        paint(state, tip, tip, heading, BLUNTEST_CAP + gapBetween(tip, pen) / tip.radius);
+      const tip = state.tip ?? state.anchor;
+      const heading = state.heading ?? headingBetween(tip, pen);
+      if (!state.heading) turnTo(state, tip, heading);
+      const capPx = Math.min(SKETCHED_CAP_PX, capShare * tip.radius);
+      paint(state, tip, tip, heading, (capPx + gapBetween(tip, pen)) / tip.radius);
     },
 
     /** A lone dab, facing the way that the stroke has come. */
