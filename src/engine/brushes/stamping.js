@@ -75,6 +75,7 @@ export function createStamping(brush, painter, seed) {
         stamp(state, dab, 0);
     },
 
+    isCaughtUp: () => true,
     widestSketch: 0,
 
     finish(state) {

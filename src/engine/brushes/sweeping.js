@@ -8,6 +8,9 @@ const TOLERANCE_PER_RADIUS = 0.003;
 const AMOUNT_PX = 2;
 const LONGEST_SEGMENT_PX = 32;
 const MOST_SKIPPED_DABS = 32;
+// A segment that ends at the pen saves painting a tail twice, unless it is so short as to be all cap.
+const SHORTEST_TO_PEN_PX = 3;
+const SHORTEST_TO_PEN_PER_RADIUS = 0.2;
 // A sketch lasts for one frame of a quick stroke.
 const SKETCH_TOLERANCE_PX = 1.5;
 
@@ -29,6 +32,10 @@ function fits({ anchor: from, skipped, isSketch }, to, tolerancePx) {
   return true;
 }
 
+const isWorthEnding = (from, to) =>
+  to.distance - from.distance >=
+  Math.max(SHORTEST_TO_PEN_PX, SHORTEST_TO_PEN_PER_RADIUS * to.radius);
+
 /**
  * Calls `painter.sweep(state, from, to)` for each segment. The dabs that the next segment may skip
  * form a linked list, newest first, so that a shallow copy of the state is a full one.
@@ -44,12 +51,13 @@ export function createSweeping(painter) {
   }
 
   return {
-    follow(state, dab) {
+    follow(state, dab, reachedPen) {
       state.anchor ??= dab;
       const { skipped } = state;
       if (skipped && (skipped.count >= MOST_SKIPPED_DABS || !fits(state, dab, tolerancePx)))
         flush(state);
       state.skipped = { dab, earlier: state.skipped, count: (state.skipped?.count ?? 0) + 1 };
+      if (reachedPen && isWorthEnding(state.anchor, dab)) flush(state);
     },
 
     finish(state) {
@@ -57,6 +65,7 @@ export function createSweeping(painter) {
       painter.finish?.(state);
     },
 
+    isCaughtUp: (state) => !state.skipped && (painter.hasNoEdge || !painter.finish),
     widestSketch: painter.widestSketch ?? Infinity,
     sketchTo: painter.sketchTo ?? ((state, pen) => painter.sweep(state, state.anchor, pen)),
   };

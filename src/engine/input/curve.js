@@ -1,44 +1,15 @@
 // Joins knots with a smooth curve, as points that lie a few pixels apart.
 import { gapBetween, lengthOf } from '../paint/maths';
+import { endTangent, startTangent } from './chords';
 
 const WIDEST_POINT_GAP_PX = 8;
 const MOST_STRAY_PX = 0.04;
-// A turn of up to 60° between samples is a curve, one of 90° or more is a corner.
-const CURVE_COSINE = 0.5;
-// A neighbouring step this much shorter is mostly jitter, and says little about direction.
-const TRUSTED_LENGTH_RATIO = 3;
-
-function chordOf(from, to) {
-  const length = gapBetween(from, to);
-  return { x: (to.x - from.x) / length, y: (to.y - from.y) / length, length };
-}
-
-/** The curve's direction at the knot that `chord` shares with `neighbour`. */
-function tangentBetween(chord, neighbour) {
-  const cosine = chord.x * neighbour.x + chord.y * neighbour.y;
-  if (cosine <= 0) return chord;
-  const trust =
-    Math.min(1, cosine / CURVE_COSINE) *
-    Math.min(1, (TRUSTED_LENGTH_RATIO * neighbour.length) / chord.length);
-  // As on a parabola through the three knots, the shorter step has the greater say.
-  const pull = (trust * chord.length) / (chord.length + neighbour.length);
-  const x = chord.x + (neighbour.x - chord.x) * pull;
-  const y = chord.y + (neighbour.y - chord.y) * pull;
-  const length = lengthOf(x, y);
-  return { x: x / length, y: y / length };
-}
-
-/** At an end of the stroke, the tangent that makes the step an arc: the other one, mirrored. */
-function mirrored(tangent, chord) {
-  const twice = 2 * (tangent.x * chord.x + tangent.y * chord.y);
-  return { x: twice * chord.x - tangent.x, y: twice * chord.y - tangent.y };
-}
 
 /** Appends a point to a line of points, with its `distance` along that line. */
 export function addPoint(points, x, y, pressure, timeMs, lean, speed) {
   const last = points[points.length - 1];
   const distance = last ? last.distance + lengthOf(x - last.x, y - last.y) : 0;
-  points.push({ x, y, pressure, timeMs, lean, speed, distance });
+  points.push({ x, y, pressure, timeMs, lean, speed, distance, reachedPen: false });
 }
 
 function addStay(points, knot, leaveMs) {
@@ -50,12 +21,10 @@ function addStay(points, knot, leaveMs) {
 }
 
 /** A cubic Hermite curve: the chord, plus a bend that gives each end its tangent. */
-function traceStep(points, before, from, to, after) {
-  const chord = chordOf(from, to);
-  const entry = before && tangentBetween(chord, chordOf(before, from));
-  const exit = after && tangentBetween(chord, chordOf(to, after));
-  const start = entry ?? mirrored(exit ?? chord, chord);
-  const end = exit ?? mirrored(start, chord);
+function traceStep(points, from, to, next) {
+  const { chord } = to;
+  const end = endTangent(chord, next?.chord);
+  const start = startTangent(from.chord, chord, end);
   const turn = gapBetween(start, chord) + gapBetween(end, chord);
   // Cut into n parts, a step of length L that turns by a radian strays L / 8n² from its curve.
   const smoothCount = Math.sqrt((chord.length * turn) / (8 * MOST_STRAY_PX));
@@ -76,14 +45,15 @@ function traceStep(points, before, from, to, after) {
   }
 }
 
-/**
- * Appends the way to knot `index` and the stay there, which lasts at least until `heldUntilMs`.
- * The result is final once the next knot exists.
- */
-export function traceKnot(points, knots, index, heldUntilMs = -Infinity) {
+/** Each knot has two parts, the way to it and the stay there. This many can no longer change. */
+export const finalPartCount = (knots) =>
+  2 * knots.length - (knots[knots.length - 1]?.chord?.exit ? 1 : 2);
+
+/** Appends a part of the curve. A stay lasts at least until `heldUntilMs`. */
+export function tracePart(points, knots, part, heldUntilMs = -Infinity) {
+  const index = part >> 1;
   const knot = knots[index];
-  if (index === 0)
-    addPoint(points, knot.x, knot.y, knot.pressure, knot.timeMs, knot.lean, knot.speed);
-  else traceStep(points, knots[index - 2], knots[index - 1], knot, knots[index + 1]);
-  addStay(points, knot, Math.max(knot.leaveMs, heldUntilMs));
+  if (part & 1) addStay(points, knot, Math.max(knot.leaveMs, heldUntilMs));
+  else if (index > 0) traceStep(points, knots[index - 1], knot, knots[index + 1]);
+  else addPoint(points, knot.x, knot.y, knot.pressure, knot.timeMs, knot.lean, knot.speed);
 }

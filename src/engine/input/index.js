@@ -1,8 +1,8 @@
 // The path of a stroke: samples go in, and close, smoothed points come out.
 import { gapBetween } from '../paint/maths';
-import { traceKnot } from './curve';
+import { finalPartCount, tracePart } from './curve';
 import { addKnot } from './knots';
-import { addSmoothed, isSettled, smoothingWindow } from './smoothing';
+import { addSmoothed, endsSmoothly, isSettled, smoothingWindow } from './smoothing';
 
 // Some pens report no pressure as they land. One that is still silent after this many has none.
 const MOST_SAMPLES_WITHOUT_PRESSURE = 8;
@@ -13,7 +13,8 @@ const pressureOf = ({ pressure }) =>
 
 /**
  * `points` holds the part of the path that is final, and only grows. `tail()` gives the rest as it
- * would be if the pen lifted now. A point is `{ x, y, pressure, timeMs, lean, speed, distance }`.
+ * would be if the pen lifted now. A point is `{ x, y, pressure, timeMs, lean, speed, distance }`, and
+ * has `reachedPen` if it was final while the pen was still on it.
  */
 export function createPath({ smoothing, pointer }) {
   const window = smoothingWindow(smoothing);
@@ -21,7 +22,7 @@ export function createPath({ smoothing, pointer }) {
   const knots = [];
   const curve = [];
   const points = [];
-  let tracedKnots = 0;
+  let tracedParts = 0;
   let pressure = pointer === 'pen' ? null : 1;
   let hasPressure = pointer === 'pen';
 
@@ -42,10 +43,20 @@ export function createPath({ smoothing, pointer }) {
     if (pressure !== null || waiting.length > MOST_SAMPLES_WITHOUT_PRESSURE) takeWaiting();
   }
 
+  function settle() {
+    const partCount = finalPartCount(knots);
+    if (tracedParts >= partCount) return;
+    while (tracedParts < partCount) tracePart(curve, knots, tracedParts++);
+    const reachesPen = endsSmoothly(knots[knots.length - 1], window);
+    while (points.length < curve.length && (reachesPen || isSettled(curve, points.length, window)))
+      addSmoothed(points, curve, points.length, window);
+    if (reachesPen) points[points.length - 1].reachedPen = true;
+  }
+
   function finish(heldUntilMs) {
-    for (let index = tracedKnots; index < knots.length; index++) {
-      traceKnot(curve, knots, index, index === knots.length - 1 ? heldUntilMs : undefined);
-    }
+    const lastPart = 2 * knots.length - 1;
+    for (let part = tracedParts; part <= lastPart; part++)
+      tracePart(curve, knots, part, part === lastPart ? heldUntilMs : undefined);
     while (points.length < curve.length) addSmoothed(points, curve, points.length, window);
   }
 
@@ -59,10 +70,9 @@ export function createPath({ smoothing, pointer }) {
     latestMs: () => knots[knots.length - 1]?.leaveMs ?? Infinity,
 
     add(samples) {
-      for (const sample of samples) addSample(sample);
-      while (tracedKnots < knots.length - 1) traceKnot(curve, knots, tracedKnots++);
-      while (points.length < curve.length && isSettled(curve, points.length, window)) {
-        addSmoothed(points, curve, points.length, window);
+      for (const sample of samples) {
+        addSample(sample);
+        settle();
       }
     },
 
@@ -74,7 +84,7 @@ export function createPath({ smoothing, pointer }) {
       const unsettled =
         traced.distance - curve[points.length - 1].distance + gapBetween(traced, knot);
       const distance = points[points.length - 1].distance + unsettled;
-      return { x, y, pressure, timeMs, lean, speed, distance };
+      return { x, y, pressure, timeMs, lean, speed, distance, reachedPen: false };
     },
 
     tail(heldUntilMs) {

@@ -1,5 +1,6 @@
 // Turns raw pointer samples into knots: the distinct places that the curve must pass through.
-import { gapBetween, lengthOf } from '../paint/maths';
+import { lengthOf } from '../paint/maths';
+import { chordBetween } from './chords';
 
 const SAME_PLACE_PX = 0.05;
 const FARTHEST_PX = 50000;
@@ -23,11 +24,11 @@ function leanOf({ tiltX, tiltY }) {
  * Speed in pixels a millisecond, steadied first over time and then over distance. Both filters are
  * exact for a step of any length, so the rate of samples does not matter, nor do shared timestamps.
  */
-function measureSpeed(knot, previous, isFirstStep) {
-  const length = gapBetween(previous, knot);
+function measureSpeed(knot, previous) {
+  const { length } = knot.chord;
   const stayMs = Math.min(LONGEST_COUNTED_STAY_MS, previous.leaveMs - previous.timeMs);
   const elapsedMs = knot.timeMs - previous.leaveMs + stayMs;
-  if (isFirstStep) {
+  if (!previous.chord) {
     previous.speed = elapsedMs > 0 ? Math.min(TOP_SPEED, length / elapsedMs) : USUAL_SPEED;
     previous.recentSpeed = previous.speed;
   }
@@ -64,7 +65,11 @@ export function addKnot(knots, sample, pressure) {
     lean: leanOf(sample),
     speed: 0,
     recentSpeed: 0,
+    chord: null,
   };
-  if (previous) measureSpeed(knot, previous, knots.length === 1);
+  if (previous) {
+    knot.chord = chordBetween(previous, knot);
+    measureSpeed(knot, previous);
+  }
   knots.push(knot);
 }

@@ -1,8 +1,10 @@
 // Steadies a curve by averaging each point with those on both sides of it.
+import { gapBetween } from '../paint/maths';
 import { addPoint } from './curve';
 
 const FULL_WINDOW_PX = 80;
 const FULL_WINDOW_MS = 250;
+const UNSEEN_SHIFT_PX = 0.08;
 
 /**
  * How far the average looks each way. The limit in time keeps slow, small detail and the corners
@@ -19,6 +21,15 @@ export function isSettled(curve, index, window) {
   const { distance, timeMs } = curve[index];
   return last.distance - distance >= window.px || last.timeMs - timeMs > window.ms;
 }
+
+/**
+ * Whether the curve ends in a steady arc that the average would leave as it is. A window of w pixels
+ * moves an arc inwards by its curvature × w² / 12.
+ */
+export const endsSmoothly = ({ chord }, { px }) =>
+  Boolean(chord?.exit) &&
+  chord.length >= px &&
+  gapBetween(chord.entry, chord.exit) * px * px < 12 * UNSEEN_SHIFT_PX * chord.length;
 
 /** The distance from a point, going by `direction` (1 or -1), that lies inside the window. */
 function roomFrom(curve, index, direction, window) {

@@ -91,7 +91,8 @@ export function createStroke({ brush: settings, pointer, seed = 0, ...options })
     while (nextPoint < path.points.length) {
       if (surface.work >= WORK_PER_ADVANCE) return false;
       if (taperPx && !isLifted) keepRestart();
-      medium.follow(state, dabOf(path.points[nextPoint++]));
+      const point = path.points[nextPoint++];
+      medium.follow(state, dabOf(point), point.reachedPen);
       surface.work += POINT_WORK;
     }
     return true;
@@ -103,6 +104,7 @@ export function createStroke({ brush: settings, pointer, seed = 0, ...options })
     const penPoint = isMoving && nextPoint > 0 ? path.pen() : null;
     isTailSketched = penPoint !== null && penPoint.speed >= SKETCHED_FROM_SPEED;
     const gap = isTailSketched ? penPoint.distance - paintedLength() : Infinity;
+    if (gap === 0 && medium.isCaughtUp(state)) return;
     const pen = isTailSketched && dabOf(penPoint);
     const isUnderBrush = isTailSketched && pen.radius >= Math.max(WIDE_RADIUS, gap);
     if (isUnderBrush && pen.radius > medium.widestSketch) return;

@@ -73,10 +73,11 @@ export const reachOf = (brush) =>
   (blurs(brush) ? BLUR_REACH : 0);
 
 /**
- * With a `StrokeState`, `follow(state, dab)` paints up to a dab and `finish(state)` paints the end.
- * `sketchTo(state, dab)` is a cheap stand-in for both, for radii up to `widestSketch`: a wider brush lies
- * under the pen already. `present()` then brings the results up to date. `seed` varies spray, and
- * `patternSeed` scatter, bristles and the mottle of a wash.
+ * With a `StrokeState`, `follow(state, dab, reachedPen)` paints up to a dab and `finish(state)` paints
+ * the end. `sketchTo(state, dab)` is a cheap stand-in for both, for radii up to `widestSketch`: a wider
+ * brush lies under the pen already. `isCaughtUp(state)` tells that a sketch up to the last dab would add
+ * nothing. `present()` then brings the results up to date. `seed` varies spray, and `patternSeed`
+ * scatter, bristles and the mottle of a wash.
  */
 export function createMedium({ brush, colour: hex, alphaLock, seed, patternSeed, ...layer }) {
   const colour = opaquePixel(hex);
@@ -96,6 +97,5 @@ export function createMedium({ brush, colour: hex, alphaLock, seed, patternSeed,
         isSolid: isSolid(brush),
       });
 
-  const { follow, finish, sketchTo, widestSketch } = layout;
-  return { surface, follow, finish, sketchTo, widestSketch, present: () => surface.present(shade) };
+  return { ...layout, surface, present: () => surface.present(shade) };
 }

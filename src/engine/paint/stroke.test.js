@@ -93,7 +93,20 @@ const anyStep = fc.record({
   pressure: fc.constantFrom(null, 0, 0.3, 1),
   tiltX: fc.constantFrom(0, 0, 60),
 });
-const anySamples = fc.array(anyStep, { minLength: 1, maxLength: 14 }).map((steps) => {
+// Steady steps along an arc, which are final as soon as they are made.
+const anyArc = fc
+  .tuple(anyStep, fc.integer({ min: -6, max: 6 }))
+  .map(([{ dx, dy, ...rest }, tenthsOfTurn]) =>
+    Array.from({ length: 5 }, (_, step) => {
+      const [cosine, sine] = [Math.cos, Math.sin].map((of) => of((step * tenthsOfTurn) / 10));
+      return { ...rest, dx: dx * cosine - dy * sine, dy: dx * sine + dy * cosine };
+    }),
+  );
+const anySteps = fc.oneof(
+  fc.array(anyStep, { minLength: 1, maxLength: 14 }),
+  fc.tuple(anyArc, anyStep, anyArc).map((parts) => parts.flat()),
+);
+const anySamples = anySteps.map((steps) => {
   let last = { x: 262.3, y: 240.6, timeMs: 0 };
   return steps.map(
     ({ dx, dy, ms, ...rest }) =>
@@ -170,11 +183,13 @@ describe('while the pen is down', () => {
   test.each(['Round brush', 'Pencil', 'Ink pen', 'Oil paint', 'Watercolour'])(
     '%s marks at touch-down and reaches the pen',
     (name) => {
-      const stroke = startOnClear({ ...presetNamed(name), smoothing: 100 });
-      for (let x = 20; x < 300; x += 20) {
-        stroke.add([sampleAt(x, x)]);
-        stroke.advance(x);
-        expect(alphaAt(stroke, x - 1, 100) + alphaAt(stroke, x, 99)).toBeGreaterThan(0);
+      for (const smoothing of [0, 10, 100]) {
+        const stroke = startOnClear({ ...presetNamed(name), smoothing });
+        for (let x = 20; x < 300; x += 20) {
+          stroke.add([sampleAt(x, x)]);
+          stroke.advance(x);
+          expect(alphaAt(stroke, x - 1, 100) + alphaAt(stroke, x, 99)).toBeGreaterThan(0);
+        }
       }
     },
   );
