@@ -6,6 +6,7 @@ import { toolOfBrush } from './presets';
 
 const SAMPLE_COUNT = 48;
 const SAMPLE_GAP_MS = 10;
+const WARM_UP_SIDE = 24;
 const STRIPE_COLOURS = [
   [231, 76, 60, 255],
   [255, 217, 61, 255],
@@ -70,17 +71,20 @@ function paintSample(brush, colour, width, height) {
   return joinTiles((key) => stroke.tiles.get(key) ?? ground, width, height);
 }
 
-/** Makes a brush's paper and tables ahead of time, so that its first stroke does not stall on them. */
+/** Makes a brush's paper and tables and runs its code, so that its first stroke stalls on neither. */
 export function warmUpBrush(brush) {
   const stroke = createStroke({
     brush,
     colour: '#000000',
     pointer: 'pen',
-    width: 1,
-    height: 1,
+    width: WARM_UP_SIDE,
+    height: WARM_UP_SIDE,
     readTile: () => undefined,
   });
-  stroke.add([{ x: 0, y: 0, pressure: 1, timeMs: 0 }]);
+  for (const sample of wave(20 * WARM_UP_SIDE, WARM_UP_SIDE, 0).slice(0, 6)) {
+    stroke.add([sample]);
+    stroke.advance(sample.timeMs);
+  }
   stroke.end();
   while (stroke.advance(0));
 }
