@@ -34,6 +34,44 @@ test('ink shows at touch-down, and a tap leaves a dot', async () => {
   await expectColours(page, [CENTRE], [WHITE]);
 });
 
+test.each([1, 2.625])(
+  'under the pen, the screen is patched to what it shows afterwards, at density %d',
+  async (deviceScaleFactor) => {
+    const page = await openNewDrawing({ deviceScaleFactor });
+    await useLargestSize(page);
+    await drawLine(page, [-150, 100], [150, -100]);
+    await chooseColour(page, 'cc3333');
+    const centre = await spot(page, CENTRE);
+    // Loops over most tiles and past the paper's edge.
+    const [first, ...rest] = Array.from({ length: 60 }, (_, step) => ({
+      x: centre.x + 175 * Math.sin(step / 4),
+      y: centre.y + 190 * Math.sin(step / 6),
+    }));
+    await pen(page, 'mousePressed', first);
+    for (const point of rest) await pen(page, 'mouseMoved', point);
+    let underPen = await screenPixels(canvasOf(page));
+    await eventually(async () => {
+      const earlier = underPen;
+      underPen = await screenPixels(canvasOf(page));
+      expect(underPen.data.equals(earlier.data)).toBe(true);
+    });
+    await pen(page, 'mouseReleased', rest.at(-1));
+    await press(page, 'Undo');
+    await expectColours(page, [CENTRE], [BLACK]);
+    await press(page, 'Redo');
+    await expectColours(page, [CENTRE], ['#cc3333']);
+
+    const { width, height, at } = await screenPixels(canvasOf(page));
+    let largest = 0;
+    for (let y = height / 2 - 180; y < height / 2 + 180; y++) {
+      for (let x = 0; x < width; x++)
+        largest = Math.max(largest, Math.abs(at(x, y)[1] - underPen.at(x, y)[1]));
+    }
+    // Strips are filtered a little differently from whole tiles. A missed patch is 51 levels off or more.
+    expect(largest).toBeLessThanOrEqual(12);
+  },
+);
+
 test('a pinch zooms about the fingers, and leaves pixels, undo and redo alone', async () => {
   const page = await openNewDrawing();
   await useLargestSize(page);

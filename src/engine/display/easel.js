@@ -22,8 +22,10 @@ export function createEasel(core, { width, onError }) {
   let rehearsal = null;
   let rehearsed = null; // how the rehearsal was last asked to look
   let isRehearsing = false;
+  let isAllChanged = true;
 
   function dropRehearsal() {
+    isAllChanged ||= rehearsal !== null;
     rehearsal?.dispose();
     rehearsal = null;
   }
@@ -56,6 +58,7 @@ export function createEasel(core, { width, onError }) {
     show(artwork, activeId, change) {
       if (scene?.artwork !== artwork || scene.activeId !== activeId) {
         scene = createScene(core, artwork, activeId, scene);
+        isAllChanged = true;
         refresher.show(scene);
       }
       isRehearsing = Boolean(change);
@@ -100,6 +103,14 @@ export function createEasel(core, { width, onError }) {
       else mosaic.draw(canvas, visibleRect ?? area, isCrispAt(zoom));
       paper.drawBehind(canvas, scene.artwork.paper, zoom);
       canvas.restore();
+    },
+
+    // Where a stroke has changed the picture since the last call, or null if more may have changed.
+    takeChangedRects() {
+      const rects = mosaic.takeChangedRects();
+      const isStrokeAlone = stroke && !isAllChanged && !rehearsal;
+      isAllChanged = false;
+      return isStrokeAlone ? rects : null;
     },
 
     subscribe(listener) {

@@ -1,7 +1,7 @@
 // What the screen shows now: a recipe of Skia images for each tile, recorded tile by tile and row by row.
 import { sourcesOf } from '../layers/recipe';
 import { TILE_SIZE, tileRect } from '../tiles/grid';
-import { inflate } from '../tiles/rects';
+import { inflate, joined } from '../tiles/rects';
 import { createImageShelf } from './imageShelf';
 import { recordPicture } from './sampling';
 
@@ -15,19 +15,21 @@ function forgetPicture(part) {
   part.picture = null;
 }
 
-function markChanged(cell) {
-  forgetPicture(cell);
-  forgetPicture(cell.row);
-}
-
 export function createMosaic(core, artworkWidth) {
   const { graphics, compositor } = core;
   const shelf = createImageShelf(core, markChanged);
   const cells = new Map(); // key → { recipe, ready, wasPainted, place, row, picture }
   const rows = new Map(); // y → { cells, picture }
   const readyCells = new Set(); // least recently made ready first
+  const changedPlaces = new Set();
   let readyCount = 0;
   let wasCrisp = null;
+
+  function markChanged(cell) {
+    forgetPicture(cell);
+    forgetPicture(cell.row);
+    changedPlaces.add(cell.place);
+  }
 
   function cellAt(key) {
     if (!cells.has(key)) {
@@ -111,6 +113,12 @@ export function createMosaic(core, artworkWidth) {
         if (y + TILE_SIZE < visibleRect.y || y > visibleRect.y + visibleRect.height) continue;
         canvas.drawPicture((row.picture ??= recordRow(y, row, crisp)));
       }
+    },
+
+    takeChangedRects() {
+      const rects = joined([...changedPlaces]);
+      changedPlaces.clear();
+      return rects;
     },
 
     dispose() {

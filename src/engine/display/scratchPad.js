@@ -38,6 +38,7 @@ export function createScratchPad(graphics, { width, height, paper = '#ffffff' })
     subscribe: easel.subscribe,
     frame: easel.frame,
     draw: easel.draw,
+    takeChangedRects: easel.takeChangedRects,
     beginStroke(options, sample) {
       trace?.lift();
       const own = (trace = createTrace(sample));

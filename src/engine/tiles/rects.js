@@ -42,3 +42,10 @@ export const encloses = (outer, inner) =>
   inner.y >= outer.y &&
   inner.x + inner.width <= outer.x + outer.width &&
   inner.y + inner.height <= outer.y + outer.height;
+
+// Covers the same ground with fewer rectangles: those that touch become one.
+export const joined = (rects) =>
+  rects.reduce((apart, rect) => {
+    const touches = (other) => overlaps(inflate(rect, 1), other);
+    return [...apart.filter((other) => !touches(other)), apart.filter(touches).reduce(union, rect)];
+  }, []);

@@ -34,13 +34,14 @@ export function createPadController(store, stage, getSurface) {
   const loop = createFrameLoop({
     easel: pad,
     getStage: () => stage,
+    getView: () => view,
     getSurface,
     draw(canvas) {
       drawEasel(canvas, pad, view, stage);
       ring.draw(canvas, stage, view.scale);
     },
   });
-  const ring = createSizeRing(store, loop.request);
+  const ring = createSizeRing(store, loop.redraw);
 
   const machine = createPointerMachine({
     fingerPaints: () => true,
@@ -65,5 +66,5 @@ export function createPadController(store, stage, getSurface) {
 
   clear();
   const stops = [loop.start(), ring.start(), () => pad.dispose()];
-  return { machine, clear, redraw: loop.request, dispose: () => stops.forEach((stop) => stop()) };
+  return { machine, clear, redraw: loop.redraw, dispose: () => stops.forEach((stop) => stop()) };
 }

@@ -7,7 +7,11 @@ const FILL = { position: 'absolute', width: '100%', height: '100%', pointerEvent
 
 function openScreen(canvas) {
   const { CanvasKit } = globalThis;
-  const handle = CanvasKit.GetWebGLContext(canvas, { antialias: 0, depth: 0 });
+  const handle = CanvasKit.GetWebGLContext(canvas, {
+    antialias: 0,
+    depth: 0,
+    preserveDrawingBuffer: 1,
+  });
   const gpu = handle ? CanvasKit.MakeWebGLContext(handle) : null;
   let surface = null;
 
@@ -19,16 +23,24 @@ function openScreen(canvas) {
       : CanvasKit.MakeSWCanvasSurface(canvas);
   }
 
+  function drawWithin(area, picture, pixelRatio) {
+    const target = surface.getCanvas();
+    target.save();
+    target.clipRect(area, CanvasKit.ClipOp.Intersect, false);
+    target.clear(CanvasKit.TRANSPARENT);
+    target.scale(pixelRatio, pixelRatio);
+    target.drawPicture(picture.ref);
+    target.restore();
+  }
+
   return {
-    show(picture, { width, height, pixelRatio }) {
+    // Each image drawn costs the page's own thread, so only the `changedAreas` are, if there are such.
+    show(picture, { width, height, pixelRatio }, changedAreas) {
       const size = [width, height].map((side) => Math.round(side * pixelRatio));
-      if (!surface || canvas.width !== size[0] || canvas.height !== size[1]) resize(...size);
-      const target = surface.getCanvas();
-      target.clear(CanvasKit.TRANSPARENT);
-      target.save();
-      target.scale(pixelRatio, pixelRatio);
-      target.drawPicture(picture.ref);
-      target.restore();
+      const isBlank = !surface || canvas.width !== size[0] || canvas.height !== size[1];
+      if (isBlank) resize(...size);
+      const areas = (!isBlank && changedAreas) || [[0, 0, ...size]];
+      for (const area of areas) drawWithin(area, picture, pixelRatio);
       surface.flush();
     },
     close() {

@@ -24,6 +24,7 @@ export function createCanvasController(store, easel, screen) {
   const loop = createFrameLoop({
     easel,
     getStage: () => camera.stage,
+    getView: () => camera.view,
     getSurface: screen.getSurface,
     draw(canvas, stage) {
       const { view } = camera;
@@ -34,10 +35,10 @@ export function createCanvasController(store, easel, screen) {
       drag?.draw?.(canvas);
     },
   });
-  const ring = createSizeRing(store, loop.request);
+  const ring = createSizeRing(store, loop.redraw);
   const camera = createCamera(() => {
     screen.onZoom(zoomOf(camera.view, camera.stage));
-    loop.request();
+    loop.redraw();
   });
 
   function startDrag(pointer) {
@@ -45,7 +46,7 @@ export function createCanvasController(store, easel, screen) {
     if (!screen.isPicking()) return startPainting(store, camera, pointer);
     const onLoupe = (loupe) => {
       screen.onLoupe(loupe);
-      loop.request();
+      loop.redraw();
     };
     return startPicking(store, camera, pointer, { easel, onLoupe, onPicked: screen.onPicked });
   }
@@ -76,7 +77,7 @@ export function createCanvasController(store, easel, screen) {
   function redrawWithTransform() {
     let seen = getTransform();
     return store.subscribe(() => {
-      if (getTransform() !== seen) loop.request();
+      if (getTransform() !== seen) loop.redraw();
       seen = getTransform();
     });
   }
@@ -84,7 +85,7 @@ export function createCanvasController(store, easel, screen) {
   return {
     machine,
     camera,
-    redraw: loop.request,
+    redraw: loop.redraw,
     /** Returns the function that stops it. */
     start() {
       const stops = [loop.start(), ring.start(), redrawWithTransform()];

@@ -27,6 +27,15 @@ export const visibleRect = (view, { x = 0, y = 0, width, height }) => ({
   height: height / view.scale,
 });
 
+/** The left, top, right and bottom of the whole device pixels that show a part of the canvas. */
+export function devicePixelsUnder(view, { pixelRatio }, { x, y, width, height }) {
+  const corner = (point, round) => {
+    const shown = toScreen(view, point);
+    return [round(shown.x * pixelRatio), round(shown.y * pixelRatio)];
+  };
+  return [...corner({ x, y }, Math.floor), ...corner({ x: x + width, y: y + height }, Math.ceil)];
+}
+
 /** A pointer as the engine takes it. */
 export const toSample = (view, pointer) => ({
   ...toCanvas(view, pointer),
