@@ -46,10 +46,15 @@ export function createEasel(core, { width, onError }) {
     rehearsed = change;
   }
 
+  function showChanges() {
+    stroke.takeChanges(refresher.showLive);
+    mosaic.endFrame();
+  }
+
   async function finishStroke() {
     await stroke.lift();
     while (stroke.advance()) await breathe();
-    stroke.takeChanges(refresher.showLive);
+    showChanges();
     return stroke.result();
   }
 
@@ -88,7 +93,7 @@ export function createEasel(core, { width, onError }) {
     frame(timeMs) {
       if (!stroke) return false;
       const hasMore = stroke.advance(timeMs);
-      stroke.takeChanges(refresher.showLive);
+      showChanges();
       return hasMore;
     },
 

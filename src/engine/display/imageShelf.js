@@ -6,14 +6,17 @@ import { TILE_BYTES } from '../tiles/grid';
 import { TileImage } from './TileImage';
 
 // Strips overlap and each is drawn apart, so tiles that the brush has left are made whole again.
-const MOST_PATCHED_TILES = 12;
+// A frame in which the brush reached a new tile is dear enough already, and lets more of them wait.
+const MOST_PATCHED_TILES = { usually: 12, inDearFrame: 24 };
 
 // `onChanged(place)` is told when an image has been replaced unasked, with the place where it was patched.
 export function createImageShelf({ graphics, tiles }, onChanged) {
-  const blank = new TileImage(graphics).patch(new Uint8Array(TILE_BYTES));
+  const clear = new Uint8Array(TILE_BYTES);
+  const blank = new TileImage(graphics).patch(clear);
   const entries = new Map(); // source → { image, uses }
   const patched = new Map(); // source → its place, least recently painted first
   let newest = null;
+  let isFrameDear = false;
 
   const imageOf = (source) => entries.get(source)?.image;
   const pixelsOf = (source) => source.pixels ?? tiles.peek(source);
@@ -23,7 +26,9 @@ export function createImageShelf({ graphics, tiles }, onChanged) {
     newest = source;
     patched.delete(source);
     patched.set(source, place);
-    if (patched.size <= MOST_PATCHED_TILES) return;
+  }
+
+  function mendOldest() {
     const oldest = patched.keys().next().value;
     const pixels = pixelsOf(oldest);
     if (pixels) imageOf(oldest).patch(pixels);
@@ -37,6 +42,7 @@ export function createImageShelf({ graphics, tiles }, onChanged) {
       if (patched.delete(painted)) notePatched(source, place);
       return new TileImage(graphics, imageOf(painted));
     }
+    isFrameDear = true;
     const under = source.pixels && (source.over ? imageOf(source.over) : blank);
     if (!under) return new TileImage(graphics).patch(pixelsOf(source));
     notePatched(source, place);
@@ -52,8 +58,8 @@ export function createImageShelf({ graphics, tiles }, onChanged) {
   }
 
   return {
-    blank,
     imageOf,
+    patchedBlank: () => new TileImage(graphics, blank).patch(clear, 0, 1),
 
     // Holds `sources` instead of `earlier` ones. False, with nothing done, if one is not in memory.
     swap(place, earlier, sources) {
@@ -70,6 +76,12 @@ export function createImageShelf({ graphics, tiles }, onChanged) {
     patch(place, source, top, bottom) {
       imageOf(source).patch(source.pixels, top, bottom);
       notePatched(source, place);
+    },
+
+    endFrame() {
+      if (!isFrameDear && patched.size > MOST_PATCHED_TILES.usually) mendOldest();
+      while (patched.size > MOST_PATCHED_TILES.inDearFrame) mendOldest();
+      isFrameDear = false;
     },
 
     dispose() {

@@ -1,6 +1,7 @@
 // What the screen shows now: a recipe of Skia images for each tile, recorded tile by tile and row by row.
 import { sourcesOf } from '../layers/recipe';
 import { TILE_SIZE, tileRect } from '../tiles/grid';
+import { using } from '../tiles/images';
 import { inflate, joined } from '../tiles/rects';
 import { createImageShelf } from './imageShelf';
 import { recordPicture } from './sampling';
@@ -72,6 +73,14 @@ export function createMosaic(core, artworkWidth) {
     });
   }
 
+  // Skia and the graphics chip get ready for patched tiles now, and not under the first stroke.
+  function warmUp(canvas, { x, y }, crisp) {
+    const inView = { x: Math.max(0, x), y: Math.max(0, y) };
+    using(shelf.patchedBlank(), (image) =>
+      image.draw(canvas, inView, crisp, compositor.paintFor('normal')),
+    );
+  }
+
   return {
     // False if a source is not in memory.
     set(key, recipe) {
@@ -92,6 +101,8 @@ export function createMosaic(core, artworkWidth) {
       return true;
     },
 
+    endFrame: shelf.endFrame,
+
     // Keeps images of the tiles that a stroke here would need. When there is no more room, places
     // where the artist has been painting push out the others.
     keepReady(key, ids) {
@@ -105,9 +116,7 @@ export function createMosaic(core, artworkWidth) {
       if (crisp !== wasCrisp) {
         cells.forEach(markChanged);
         wasCrisp = crisp;
-        // The graphics chip compiles its program for tiles now, and not under the first stroke.
-        const inView = { x: Math.max(0, visibleRect.x), y: Math.max(0, visibleRect.y) };
-        shelf.blank.draw(canvas, inView, crisp, compositor.paintFor('normal'));
+        warmUp(canvas, visibleRect, crisp);
       }
       for (const [y, row] of rows) {
         if (y + TILE_SIZE < visibleRect.y || y > visibleRect.y + visibleRect.height) continue;

@@ -41,6 +41,8 @@ function openScreen(canvas) {
       if (isBlank) resize(...size);
       const areas = (!isBlank && changedAreas) || [[0, 0, ...size]];
       for (const area of areas) drawWithin(area, picture, pixelRatio);
+      // The graphics chip learns to redraw a part now, and not under the first stroke.
+      if (isBlank) drawWithin([0, 0, ...size.map((side) => side >> 1)], picture, pixelRatio);
       surface.flush();
     },
     close() {
