@@ -5,6 +5,7 @@ const SECOND_STEPS = [
   [{ do: 'paint' }, /Step 1 \(paint\): "do" must be one of/],
   [{ do: 'setLayer', opacity: 101 }, /Step 1 \(setLayer\): "opacity"/],
   [{ do: 'transform', angle: 90 }, /Step 1 \(transform\): "angle"/],
+  [{ do: 'pause', ms: -1 }, /Step 1 \(pause\): "ms"/],
   [{ do: 'stroke', points: [[1]] }, /Step 1 \(stroke\): "points"/],
   [{ do: 'importImage', file: 'absent.png' }, /Step 1 \(importImage\): .*absent\.png/],
 ];

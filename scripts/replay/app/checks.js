@@ -72,6 +72,9 @@ const FIELDS = {
   },
   importImage: { file: required(text), reference: flag },
   drag: { of: required(oneOf(DRAG_KINDS)) },
+  pause: {
+    ms: required(must((ms) => Number.isFinite(ms) && ms >= 0 && ms <= 60000, 'from 0 to 60000')),
+  },
   reopen: { compressed: flag },
   open: { file: required(text) },
   export: { file: fileEnding(/\.(png|ora)$/i, 'a .png or .ora name'), layer: index },

@@ -1,5 +1,6 @@
 // What each replay step asks of the editor.
 import fs from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { completeBrush } from '../../../rules/brush';
 import { readHex } from '../../../rules/colour';
 import { newLayer, presetNamed } from '../../../src/engine';
@@ -110,6 +111,7 @@ export const STEPS = {
     return result;
   },
 
+  pause: ({ ms }) => sleep(ms),
   async reopen({ compressed }, { dispatch, editor: current }) {
     if (!(await dispatch(editor.saveDraft())).saved) return { refused: current().saveError };
     if (compressed) await dispatch(compressTiles);
