@@ -9,6 +9,10 @@ const TRUSTED_LENGTH_RATIO = 3;
 // and so close that the difference would move the curve by no more than this many pixels.
 const STEADY_MISS = 0.05;
 const STEADY_MISS_PX = 0.25;
+// The knot before may have been missed by this much. One good guess alone can be the luck of a corner.
+const EARLIER_MISS = 0.12;
+// Radians in one step. A tighter arc would overshoot visibly where the pen suddenly straightens out.
+export const TIGHTEST_STEADY_TURN = 0.16;
 // How far a cubic moves, as a share of its length, when a tangent turns by a radian.
 const BULGE_PER_RADIAN = 4 / 27;
 
@@ -36,27 +40,28 @@ function mirrored(tangent, chord) {
 }
 
 /** The tangent that ends a steady chord, or null. Half of the last miss is expected again. */
-function steadyExit({ entry, onward, length }, before) {
-  if (!before.onward) return null;
-  const miss = gapBetween(before.onward, entry);
-  if (miss > STEADY_MISS || miss * length * BULGE_PER_RADIAN > STEADY_MISS_PX) return null;
+function steadyExit({ entry, onward, miss, length }, before) {
+  if (miss > STEADY_MISS || before.miss > EARLIER_MISS) return null;
+  if (miss * length * BULGE_PER_RADIAN > STEADY_MISS_PX) return null;
+  if (gapBetween(entry, onward) > TIGHTEST_STEADY_TURN) return null;
   const turn = (before.onward.x * entry.y - before.onward.y * entry.x) / 2;
   return { x: onward.x - onward.y * turn, y: onward.y + onward.x * turn };
 }
 
 /**
- * A chord has a direction and a `length`. One that follows another has the tangent of its `entry`, and
- * the `onward` one that would end it as an arc. Where the pen runs steadily it has its `exit` too, so
- * its curve is final before the next knot comes.
+ * A chord has a direction and a `length`. One that follows another has the tangent of its `entry`, the
+ * `onward` one that would end it as an arc, and the `miss` by which the arc before foresaw that entry.
+ * Where the pen runs steadily it has its `exit` too, so its curve is final before the next knot comes.
  */
 export function chordBetween(from, to) {
   const length = gapBetween(from, to);
   const x = (to.x - from.x) / length;
   const y = (to.y - from.y) / length;
-  const chord = { x, y, length, entry: null, onward: null, exit: null };
+  const chord = { x, y, length, entry: null, onward: null, miss: Infinity, exit: null };
   if (from.chord) {
     chord.entry = tangentBetween(chord, from.chord);
     chord.onward = mirrored(chord.entry, chord);
+    if (from.chord.onward) chord.miss = gapBetween(from.chord.onward, chord.entry);
     chord.exit = steadyExit(chord, from.chord);
   }
   return chord;

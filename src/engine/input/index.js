@@ -50,7 +50,8 @@ export function createPath({ smoothing, pointer }) {
     const reachesPen = endsSmoothly(knots[knots.length - 1], window);
     while (points.length < curve.length && (reachesPen || isSettled(curve, points.length, window)))
       addSmoothed(points, curve, points.length, window);
-    if (reachesPen) points[points.length - 1].reachedPen = true;
+    if (reachesPen)
+      points[points.length - 1].reachedPen = curve[curve.length - 1].reachedPen = true;
   }
 
   function finish(heldUntilMs) {

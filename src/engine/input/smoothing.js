@@ -1,5 +1,5 @@
 // Steadies a curve by averaging each point with those on both sides of it.
-import { gapBetween } from '../paint/maths';
+import { TIGHTEST_STEADY_TURN } from './chords';
 import { addPoint } from './curve';
 
 const FULL_WINDOW_PX = 80;
@@ -27,9 +27,7 @@ export function isSettled(curve, index, window) {
  * moves an arc inwards by its curvature × w² / 12.
  */
 export const endsSmoothly = ({ chord }, { px }) =>
-  Boolean(chord?.exit) &&
-  chord.length >= px &&
-  gapBetween(chord.entry, chord.exit) * px * px < 12 * UNSEEN_SHIFT_PX * chord.length;
+  Boolean(chord?.exit) && TIGHTEST_STEADY_TURN * px * px < 12 * UNSEEN_SHIFT_PX * chord.length;
 
 /** The distance from a point, going by `direction` (1 or -1), that lies inside the window. */
 function roomFrom(curve, index, direction, window) {
@@ -46,13 +44,15 @@ function roomFrom(curve, index, direction, window) {
     if (ms > window.ms) return room + ((px - room) * (window.ms - usedMs)) / (ms - usedMs);
     room = px;
     usedMs = ms;
+    if (curve[at].reachedPen) break;
   }
   return room;
 }
 
 /**
  * Appends the smoothed form of `curve[index]` to `points`. The window is the same on both sides, so
- * it closes to nothing at the ends and the line reaches them.
+ * it closes to nothing at the ends and the line reaches them. It closes likewise at a point that
+ * `reachedPen`, as an average that set in abruptly after it would leave a lump.
  */
 export function addSmoothed(points, curve, index, window) {
   const centre = curve[index];

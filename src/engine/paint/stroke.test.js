@@ -95,10 +95,10 @@ const anyStep = fc.record({
 });
 // Steady steps along an arc, which are final as soon as they are made.
 const anyArc = fc
-  .tuple(anyStep, fc.integer({ min: -6, max: 6 }))
-  .map(([{ dx, dy, ...rest }, tenthsOfTurn]) =>
-    Array.from({ length: 5 }, (_, step) => {
-      const [cosine, sine] = [Math.cos, Math.sin].map((of) => of((step * tenthsOfTurn) / 10));
+  .tuple(anyStep, fc.integer({ min: -15, max: 15 }))
+  .map(([{ dx, dy, ...rest }, centiradians]) =>
+    Array.from({ length: 7 }, (_, step) => {
+      const [cosine, sine] = [Math.cos, Math.sin].map((of) => of((step * centiradians) / 100));
       return { ...rest, dx: dx * cosine - dy * sine, dy: dx * sine + dy * cosine };
     }),
   );
