@@ -78,7 +78,12 @@ test('a pinch zooms about the fingers, and leaves pixels, undo and redo alone', 
   await drawLine(page, [40, -60], [40, 60]);
   await drawLine(page, [-80, -60], [-80, 60]);
   await press(page, 'Undo');
-  await expectColours(page, [[-80, 0]], [WHITE]);
+  // The size ring lingers round the centre for a moment, and must not be in the picture.
+  await expectColours(
+    page,
+    [-80, 16, 17].map((x) => [x, 0]),
+    [WHITE, WHITE, WHITE],
+  );
   const paper = { clip: { ...(await spot(page, [-170, -170])), width: 340, height: 340 } };
   const before = await page.screenshot(paper);
   const fittedZoom = await zoomPercent(page);
