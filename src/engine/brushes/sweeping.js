@@ -32,16 +32,19 @@ function fits({ anchor: from, skipped, isSketch }, to, tolerancePx) {
   return true;
 }
 
-const isWorthEnding = (from, to) =>
-  to.distance - from.distance >=
-  Math.max(SHORTEST_TO_PEN_PX, SHORTEST_TO_PEN_PER_RADIUS * to.radius);
-
 /**
  * Calls `painter.sweep(state, from, to)` for each segment. The dabs that the next segment may skip
  * form a linked list, newest first, so that a shallow copy of the state is a full one.
  */
 export function createSweeping(painter) {
   const tolerancePx = painter.hasNoEdge ? EDGELESS_TOLERANCE_PX : TOLERANCE_PX;
+  const widestSketch = painter.widestSketch ?? Infinity;
+  // A wider brush would not have sketched the rest of a segment anyway.
+  const widestToPen = Math.max(widestSketch, LONGEST_SEGMENT_PX);
+
+  const isWorthEnding = (from, { distance, radius }) =>
+    radius <= widestToPen &&
+    distance - from.distance >= Math.max(SHORTEST_TO_PEN_PX, SHORTEST_TO_PEN_PER_RADIUS * radius);
 
   function flush(state) {
     const { dab } = state.skipped;
@@ -66,7 +69,7 @@ export function createSweeping(painter) {
     },
 
     isCaughtUp: (state) => !state.skipped && (painter.hasNoEdge || !painter.finish),
-    widestSketch: painter.widestSketch ?? Infinity,
+    widestSketch,
     sketchTo: painter.sketchTo ?? ((state, pen) => painter.sweep(state, state.anchor, pen)),
   };
 }
