@@ -16,6 +16,7 @@ const HELD_AFTER_MS = 50;
 const SKETCHED_FROM_SPEED = 0.6;
 const LONGEST_STRAIGHT_TAIL_PX = 64;
 const WIDE_RADIUS = 16;
+const ROUNDING = 0.001;
 
 /** A brush in which every setting that its kind does not obey has its default. */
 function effectiveBrush(partial) {
@@ -98,13 +99,19 @@ export function createStroke({ brush: settings, pointer, seed = 0, ...options })
     return true;
   }
 
+  function isPainted({ distance, timeMs }) {
+    const last = path.points[nextPoint - 1];
+    const isSamePoint = distance - last.distance < ROUNDING && timeMs - last.timeMs < ROUNDING;
+    return isSamePoint && medium.isCaughtUp(state);
+  }
+
   /** Paints on to the pen, in a way that the next frame takes back. */
   function paintTail(isMoving) {
     const { surface } = medium;
     const penPoint = isMoving && nextPoint > 0 ? path.pen() : null;
     isTailSketched = penPoint !== null && penPoint.speed >= SKETCHED_FROM_SPEED;
     const gap = isTailSketched ? penPoint.distance - paintedLength() : Infinity;
-    if (gap === 0 && medium.isCaughtUp(state)) return;
+    if (isTailSketched && isPainted(penPoint)) return;
     const pen = isTailSketched && dabOf(penPoint);
     const isUnderBrush = isTailSketched && pen.radius >= Math.max(WIDE_RADIUS, gap);
     if (isUnderBrush && pen.radius > medium.widestSketch) return;

@@ -205,6 +205,14 @@ describe('while the pen is down', () => {
     expect(alphaAt(stroke, 100, 100)).toBe(alphas[2]);
   });
 
+  test('a quick pen that stops dead and presses harder shows its wider mark', () => {
+    const stroke = startOnClear(presetNamed('Round brush'));
+    const light = (step) => ({ ...sampleAt(20 + step * 30, step * 8), pressure: 0.2 });
+    stroke.add([...[0, 1, 2, 3, 4, 5, 6].map(light), sampleAt(200, 56)]);
+    stroke.advance(56);
+    expect(alphaAt(stroke, 200, 107)).toBe(255);
+  });
+
   test('a resting pen asks for no more frames', () => {
     const stroke = startOnClear({ ...presetNamed('Oil paint'), size: 120 });
     stroke.add([0, 1, 2, 3, 4, 5].map((step) => sampleAt(40 + step * 30, step * 16)));
